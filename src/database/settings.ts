@@ -1,0 +1,33 @@
+import { eq } from 'drizzle-orm';
+
+import type { Language } from '@/domain/language';
+import type { Database } from '@/services/database-driver';
+
+import { settings } from './schema';
+
+type SettingValues = {
+  language: Language;
+  activeResidenceId: string;
+  /** The draft that receives the system picker's selection if Android destroys the activity meanwhile. */
+  pickerRequest: { draftKey: string; selectionLimit: number };
+};
+
+export function getSetting<Key extends keyof SettingValues>(
+  database: Database,
+  key: Key,
+): SettingValues[Key] | null {
+  const row = database.select().from(settings).where(eq(settings.key, key)).get();
+  return row === undefined ? null : (row.value as SettingValues[Key]);
+}
+
+export function setSetting<Key extends keyof SettingValues>(
+  database: Database,
+  key: Key,
+  value: SettingValues[Key],
+): void {
+  database
+    .insert(settings)
+    .values({ key, value })
+    .onConflictDoUpdate({ target: settings.key, set: { value } })
+    .run();
+}

@@ -1,0 +1,21 @@
+import { Mutex } from 'async-mutex';
+import type { Result } from 'neverthrow';
+
+import { openDatabase, type OpenDatabaseError } from '@/database/open-database';
+import type { DeviceServices } from '@/services/device-services';
+import type { Services } from '@/services/services';
+
+/** Opens the database, which stays open until the process ends. */
+export async function startServices(
+  deviceServices: DeviceServices,
+  notifyCommit: () => void,
+): Promise<Result<Services, OpenDatabaseError>> {
+  const connection = await openDatabase(deviceServices);
+  return connection.map(({ database }) => ({
+    ...deviceServices,
+    database,
+    notifyCommit,
+    photoFileMutex: new Mutex(),
+    reportMutex: new Mutex(),
+  }));
+}

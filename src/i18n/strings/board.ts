@@ -1,0 +1,3 @@
+import { defineStrings } from '../define-strings';
+
+export const boardStrings = defineStrings({ en: {}, ja: {} });
