@@ -55,7 +55,9 @@ export function getRecordDate(record: DatedRecord): RecordDate {
 
 /** The pages of a bill are the photos of a Whole-home, After-billing record with no item name and no symptom. */
 export function isBillDocument(
-  record: Pick<RecordWithPhotos, 'timePoint' | 'roomId' | 'claimItemName' | 'symptom' | 'photos'>,
+  record: Pick<ConditionRecord, 'timePoint' | 'roomId' | 'claimItemName' | 'symptom'> & {
+    photos: readonly unknown[];
+  },
 ): boolean {
   return (
     record.timePoint === 'postBilling' &&
