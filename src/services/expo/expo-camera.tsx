@@ -1,0 +1,42 @@
+import { Camera as CameraPermissions, CameraView, type PermissionResponse } from 'expo-camera';
+import { useImperativeHandle, useRef, type ReactElement } from 'react';
+
+import type { Camera, CameraPermission, CameraViewProps } from '../camera';
+
+export const expoCamera: Camera = {
+  getPermission: async () => toCameraPermission(await CameraPermissions.getCameraPermissionsAsync()),
+  requestPermission: async () => toCameraPermission(await CameraPermissions.requestCameraPermissionsAsync()),
+  View: ExpoCameraView,
+};
+
+function ExpoCameraView({ ref, style, isTorchOn, zoom, onReady, onError }: CameraViewProps): ReactElement {
+  const cameraViewRef = useRef<CameraView>(null);
+  useImperativeHandle(ref, () => ({ takePicture: () => takePicture(cameraViewRef.current) }), []);
+
+  return (
+    <CameraView
+      ref={cameraViewRef}
+      style={style}
+      facing="back"
+      ratio="4:3"
+      responsiveOrientationWhenOrientationLocked
+      enableTorch={isTorchOn}
+      zoom={zoom}
+      onCameraReady={onReady}
+      onMountError={() => onError()}
+    />
+  );
+}
+
+async function takePicture(cameraView: CameraView | null): Promise<string> {
+  // Without `skipProcessing`, Android decodes the full bitmap before it resolves.
+  const picture = await cameraView?.takePictureAsync({ skipProcessing: true });
+  if (picture === undefined)
+    throw new Error('takePictureAsync returned undefined: the camera view is not mounted');
+  return picture.uri;
+}
+
+function toCameraPermission({ granted, canAskAgain }: PermissionResponse): CameraPermission {
+  if (granted) return 'granted';
+  return canAskAgain ? 'undetermined' : 'denied';
+}
