@@ -1,11 +1,14 @@
 import { eq } from 'drizzle-orm';
 
+import type { BackupHistory } from '@/domain/backup-reminder';
 import type { Language } from '@/domain/language';
 import type { Database } from '@/services/database-driver';
 
 import { settings } from './schema';
 
 type SettingValues = {
+  /** Keyed by residence ID. */
+  backupHistory: Record<string, BackupHistory>;
   language: Language;
   activeResidenceId: string;
   /** The draft that receives the system picker's selection if Android destroys the activity meanwhile. */
