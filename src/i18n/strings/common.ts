@@ -26,6 +26,10 @@ export const commonStrings = defineStrings({
     saveFailed: 'Could not save',
     saveFailedHint: 'Your phone’s storage may be full. Nothing was lost. Free up some space and try again.',
     deleteFailed: 'Could not delete. Try again.',
+    screenError: {
+      title: 'This screen could not be shown',
+      message: 'Your records and photos have not been changed.',
+    },
     notFound: {
       title: 'This page is no longer here',
       message: 'It may have been moved or deleted.',
@@ -73,6 +77,7 @@ export const commonStrings = defineStrings({
     saveFailedHint:
       '端末の空き容量が足りない可能性があります。内容は失われていません。空き容量を増やして、もう一度お試しください。',
     deleteFailed: '削除できませんでした',
+    screenError: { title: '画面を表示できませんでした', message: '記録と写真は変更されていません。' },
     notFound: {
       title: 'ページが見つかりません',
       message: '移動または削除された可能性があります。',

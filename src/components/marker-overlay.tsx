@@ -1,0 +1,71 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { fitImageInFrame, getMarkerCircle, type ContentFit, type Rectangle } from '@/domain/image-geometry';
+import type { PhotoMarker, Size } from '@/domain/photo';
+
+import { useColors } from './theme';
+
+const OUTLINE_WIDTH = 1;
+const THUMBNAIL_MAX_WIDTH = 160;
+
+type MarkerOverlayProps = { markers: readonly PhotoMarker[]; imageSize: Size; contentFit: ContentFit };
+
+/** Covers its parent and draws `markers` where an image with the same `contentFit` shows them. */
+export function MarkerOverlay({ markers, imageSize, contentFit }: MarkerOverlayProps): ReactElement {
+  const [frameSize, setFrameSize] = useState<Size | null>(null);
+  return (
+    <View
+      testID="marker-overlay"
+      style={styles.overlay}
+      onLayout={({ nativeEvent }) => setFrameSize(nativeEvent.layout)}
+    >
+      {frameSize !== null &&
+        markers.map((marker, index) => (
+          <MarkerRing
+            key={index}
+            marker={marker}
+            imageRectangle={fitImageInFrame(imageSize, frameSize, contentFit)}
+          />
+        ))}
+    </View>
+  );
+}
+
+function MarkerRing({
+  marker,
+  imageRectangle,
+}: {
+  marker: PhotoMarker;
+  imageRectangle: Rectangle;
+}): ReactElement {
+  const colors = useColors();
+  const { cx, cy, r } = getMarkerCircle(marker, imageRectangle);
+  const strokeWidth = imageRectangle.width > THUMBNAIL_MAX_WIDTH ? 3 : 2;
+  const bounds = {
+    left: imageRectangle.x + cx - r,
+    top: imageRectangle.y + cy - r,
+    width: 2 * r,
+    height: 2 * r,
+    borderRadius: r,
+  };
+  return (
+    <View testID="marker" style={[styles.ring, bounds]}>
+      <View
+        style={[
+          StyleSheet.absoluteFill,
+          { borderRadius: r, borderWidth: strokeWidth + 2 * OUTLINE_WIDTH, borderColor: colors.onPhoto },
+        ]}
+      />
+      <View
+        style={[styles.stroke, { borderRadius: r, borderWidth: strokeWidth, borderColor: colors.marker }]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
+  ring: { position: 'absolute' },
+  stroke: { position: 'absolute', inset: OUTLINE_WIDTH },
+});

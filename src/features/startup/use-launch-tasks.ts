@@ -1,0 +1,19 @@
+import { useEffect } from 'react';
+
+import { useForegroundEffect } from '@/components/use-foreground-effect';
+import { processPendingFileDeletions } from '@/photos/file-cleanup';
+import { importInterruptedPick } from '@/photos/pick-photos';
+import { useServices } from '@/services/services-context';
+
+/** Resumes the work that the previous process left unfinished. None of it delays the first screen. */
+export function useLaunchTasks(): void {
+  const services = useServices();
+
+  useEffect(() => {
+    void processPendingFileDeletions(services);
+  }, [services]);
+
+  useForegroundEffect(() => {
+    void importInterruptedPick(services);
+  });
+}
