@@ -1,0 +1,46 @@
+import { addLink, addRecord, addResidence } from '../../test/helpers/builders';
+import { createTestServices } from '../../test/helpers/test-services';
+import { getRetakeProgress } from './retakes';
+
+test('getRetakeProgress is all zero with no move-in photo in a room', async () => {
+  const { services } = await createTestServices();
+  const { residence, rooms } = addResidence(services);
+  addRecord(services, residence);
+  addRecord(services, rooms.living, { timePoint: 'preMoveOut' });
+
+  expect(getRetakeProgress(services.database, residence.id)).toEqual({
+    remainingCount: 0,
+    skippedCount: 0,
+    totalCount: 0,
+    nextRoomId: null,
+  });
+});
+
+test('getRetakeProgress names the first room that has a remaining photo', async () => {
+  const { services } = await createTestServices();
+  const { residence, rooms } = addResidence(services);
+  addRecord(services, rooms.bath, { photos: [{}, {}] });
+  addRecord(services, rooms.kitchen);
+  addRecord(services, rooms.entrance, { photos: [{ isRetakeSkipped: true }] });
+
+  expect(getRetakeProgress(services.database, residence.id)).toEqual({
+    remainingCount: 3,
+    skippedCount: 1,
+    totalCount: 4,
+    nextRoomId: rooms.kitchen.id,
+  });
+});
+
+test('getRetakeProgress counts a retaken photo as neither remaining nor skipped', async () => {
+  const { services } = await createTestServices();
+  const { residence, rooms } = addResidence(services);
+  const moveIn = addRecord(services, rooms.bath, { photos: [{}, { isRetakeSkipped: true }] });
+  const photos = moveIn.photos.map(({ id }) => ({ referencePhotoId: id }));
+  addLink(services, addRecord(services, rooms.bath, { timePoint: 'preMoveOut', photos }), moveIn);
+
+  expect(getRetakeProgress(services.database, residence.id)).toMatchObject({
+    remainingCount: 0,
+    skippedCount: 0,
+    totalCount: 2,
+  });
+});
