@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
 import { useForegroundEffect } from '@/components/use-foreground-effect';
+import { usePurchaseSync } from '@/features/purchase/use-purchase-sync';
 import { processPendingFileDeletions } from '@/photos/file-cleanup';
 import { importInterruptedPick } from '@/photos/pick-photos';
 import { useServices } from '@/services/services-context';
@@ -8,6 +9,7 @@ import { useServices } from '@/services/services-context';
 /** Resumes the work that the previous process left unfinished. None of it delays the first screen. */
 export function useLaunchTasks(): void {
   const services = useServices();
+  usePurchaseSync();
 
   useEffect(() => {
     void processPendingFileDeletions(services);
