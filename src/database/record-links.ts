@@ -1,8 +1,7 @@
 import { and, eq, getTableColumns, inArray, notExists, or, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
-import { groupBy } from '@/domain/group-by';
-import { canLinkRecords, type RecordLink } from '@/domain/record-link';
+import { findInvalidLinks, type LinkEnds, type RecordLink } from '@/domain/record-link';
 import type { Database } from '@/services/database-driver';
 
 import { photos, recordLinks, records } from './schema';
@@ -42,9 +41,9 @@ export function setRecordLinks(
   deleteInvalidLinks(transaction, [recordId]);
 }
 
-/** Deletes the links of `recordIds` that no longer hold, and clears the reference photos that relied on them. */
-export function deleteInvalidLinks(transaction: Database, recordIds: readonly string[]): void {
-  const links = transaction
+/** Returns the links that have one of `recordIds` at either end, with the locations of both ends. */
+export function listLinkEnds(database: Database, recordIds: readonly string[]): LinkEnds[] {
+  return database
     .select({
       record: {
         id: records.id,
@@ -64,14 +63,12 @@ export function deleteInvalidLinks(transaction: Database, recordIds: readonly st
     .innerJoin(earlierRecords, eq(earlierRecords.id, recordLinks.earlierRecordId))
     .where(matchEitherEnd(recordIds))
     .all();
+}
 
-  const validLinks = links.filter(({ record, earlierRecord }) => canLinkRecords(record, earlierRecord));
-  const validLinksByRecordId = groupBy(validLinks, ({ record }) => record.id);
-  for (const link of links) {
-    const siblingLinks = validLinksByRecordId.get(link.record.id) ?? [];
-    // Of several links from a Before-move-out record, none is known to be the same spot.
-    const isAmbiguous = link.record.timePoint === 'preMoveOut' && siblingLinks.length > 1;
-    if (siblingLinks.includes(link) && !isAmbiguous) continue;
+/** Deletes the links of `recordIds` that no longer hold, and clears the reference photos that relied on them. */
+export function deleteInvalidLinks(transaction: Database, recordIds: readonly string[]): void {
+  const links = listLinkEnds(transaction, recordIds);
+  for (const link of findInvalidLinks(links)) {
     transaction
       .delete(recordLinks)
       .where(

@@ -1,4 +1,5 @@
 import type { RecordLocation } from './condition-record';
+import { groupBy } from './group-by';
 import { TIME_POINTS } from './time-point';
 
 /** A Before-move-out record has at most one link; an After-billing record may have several. */
@@ -22,4 +23,19 @@ export function collectEarlierRecordIds(recordId: string, links: readonly Record
     links.filter((link) => link.recordId === sourceId).map((link) => link.earlierRecordId);
   const directIds = getTargetIds(recordId);
   return [...new Set([...directIds, ...directIds.flatMap(getTargetIds)])];
+}
+
+export type LinkEnd = RecordLocation & { id: string };
+export type LinkEnds = { record: LinkEnd; earlierRecord: LinkEnd };
+
+/** Returns the elements of `links` that do not hold at the locations of their ends. */
+export function findInvalidLinks(links: readonly LinkEnds[]): LinkEnds[] {
+  const validLinks = links.filter(({ record, earlierRecord }) => canLinkRecords(record, earlierRecord));
+  const validLinksByRecordId = groupBy(validLinks, ({ record }) => record.id);
+  return links.filter((link) => {
+    const siblingLinks = validLinksByRecordId.get(link.record.id) ?? [];
+    // Of several links from a Before-move-out record, none is known to be the same spot.
+    const isAmbiguous = link.record.timePoint === 'preMoveOut' && siblingLinks.length > 1;
+    return isAmbiguous || !siblingLinks.includes(link);
+  });
 }
