@@ -4,6 +4,7 @@ import { useForegroundEffect } from '@/components/use-foreground-effect';
 import { usePurchaseSync } from '@/features/purchase/use-purchase-sync';
 import { processPendingFileDeletions } from '@/photos/file-cleanup';
 import { importInterruptedPick } from '@/photos/pick-photos';
+import { removeExpiredExports } from '@/services/export-files';
 import { useServices } from '@/services/services-context';
 
 /** Resumes the work that the previous process left unfinished. None of it delays the first screen. */
@@ -13,6 +14,7 @@ export function useLaunchTasks(): void {
 
   useEffect(() => {
     void processPendingFileDeletions(services);
+    removeExpiredExports(services);
   }, [services]);
 
   useForegroundEffect(() => {
