@@ -14,7 +14,7 @@ const DEFAULT_CAPACITY_BYTES = 64_000_000_000;
 /** The operations that Node and the browser implement differently. */
 export type FileStorageRuntime = {
   encodeBase64(bytes: Uint8Array): string;
-  calculateSha256(bytes: Uint8Array): string;
+  calculateSha256(bytes: Uint8Array): string | Promise<string>;
   /** Absent where image views accept any URI. */
   createImageUrl?(bytes: Uint8Array): string;
 };

@@ -13,6 +13,7 @@ export type ImageCodec = {
 };
 
 export type FakeImageProcessor = ImageProcessor & {
+  codec: ImageCodec;
   /** Duration of each `decodeImage` call. */
   delayMs: number;
   shouldFailDecoding: boolean;
@@ -25,6 +26,7 @@ export function createFakeImageProcessor(
   codec: ImageCodec,
 ): FakeImageProcessor {
   const processor: FakeImageProcessor = {
+    codec,
     delayMs: 0,
     shouldFailDecoding: false,
     retainedImageCount: 0,

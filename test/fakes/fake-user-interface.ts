@@ -29,20 +29,25 @@ export type FakeDialogs = Dialogs & {
   /** The unanswered dialogs, oldest first. */
   openDialogs: OpenDialog[];
   shownDialogs: Dialog<unknown>[];
-  /** Called after `openDialogs` is replaced. */
-  onChange: (() => void) | null;
+  /** Calls `listener` when a dialog opens or closes. Returns the function that unsubscribes. */
+  subscribe(listener: () => void): () => void;
 };
 
 export function createFakeDialogs(): FakeDialogs {
+  const listeners = new Set<() => void>();
+
   function setOpenDialogs(openDialogs: OpenDialog[]): void {
     dialogs.openDialogs = openDialogs;
-    dialogs.onChange?.();
+    listeners.forEach((listener) => listener());
   }
 
   const dialogs: FakeDialogs = {
     openDialogs: [],
     shownDialogs: [],
-    onChange: null,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
     showDialog<Value>(dialog: Dialog<Value>) {
       if (dialog.buttons.length > MAX_DIALOG_BUTTON_COUNT) {
         throw new Error(

@@ -6,6 +6,7 @@ const legendListModule = jest.requireActual<typeof LegendListModule>('@legendapp
 
 // Taller than a phone, so that a test finds the first few screens of rows without scrolling.
 const LIST_LAYOUT = { x: 0, y: 0, width: 390, height: 3000 };
+const ROW_HEIGHT = 80;
 
 function MeasuredScrollView(props: ScrollViewProps): ReactElement {
   const reportLayout = useEffectEvent(() =>
@@ -19,9 +20,15 @@ function renderScrollView(props: ScrollViewProps): ReactElement {
   return <MeasuredScrollView {...props} />;
 }
 
-/** The real list, plus the `layout` event without which it renders no row. */
+/** The real list, plus the sizes without which it shows no row. */
 function LegendList(props: LegendListModule.LegendListProps<unknown>): ReactElement {
-  return <legendListModule.LegendList {...props} renderScrollComponent={renderScrollView} />;
+  return (
+    <legendListModule.LegendList
+      getFixedItemSize={() => ROW_HEIGHT}
+      {...props}
+      renderScrollComponent={renderScrollView}
+    />
+  );
 }
 
 module.exports = { ...legendListModule, LegendList };
