@@ -1,3 +1,76 @@
 import { defineStrings } from '../define-strings';
 
-export const reportStrings = defineStrings({ en: {}, ja: {} });
+export const reportStrings = defineStrings({
+  en: {
+    title: 'Move-in and move-out condition record',
+    fileName: 'Photo log',
+    continued: '(continued)',
+    recordNumber: 'No.{{number}}',
+    linkedRecords: 'Linked records: {{references}}',
+    recordDate: { takenAt: 'Taken {{date}}', billedOn: 'Billed {{date}}', createdAt: 'Recorded {{date}}' },
+    captureSource: {
+      camera: 'Taken in the app',
+      library: 'Time from the photo file',
+      undatedLibrary: 'From the photo library',
+    },
+    cover: {
+      moveInDate: 'Moved in {{date}}',
+      moveOutDate: 'Move-out {{date}}',
+      exportDate: 'Exported {{date}}',
+      dateSeparator: ' / ',
+      recordAndPhotoCounts: '{{records}} · {{photos}}',
+      notIncluded: 'Not included in this report',
+      claimSubtotal: 'Subtotal of noted amounts',
+      amountNote: 'Amounts are the renter’s notes. They do not show what is owed.',
+      omittedRooms: 'Not included in this report: {{rooms}}. All counts and amounts are subtotals.',
+      recordsByRoom: 'Records by room',
+      record: 'Record',
+      billItem: 'Billed item',
+      linkedRecords: { moveIn: 'Move-in', preMoveOut: 'Before move-out' },
+      disclaimer:
+        'The renter made this record with {{appName}}. It is not legal advice or an appraisal, and does not guarantee a refund or the outcome of a dispute. For help, ask the landlord, the property manager, a local advice desk or a professional.',
+    },
+    comparison: {
+      title: 'The same spots compared',
+      noPhoto: 'No linked photo in this report',
+      sharedAmount: 'one amount for {{spotCount}} spots',
+      amountShownAbove: 'amount shown earlier',
+    },
+  },
+  ja: {
+    title: '入退去時の室内状況の記録',
+    fileName: '入退去記録',
+    continued: '（続き）',
+    recordNumber: 'No.{{number}}',
+    linkedRecords: '関連する記録：{{references}}',
+    recordDate: { takenAt: '撮影日 {{date}}', billedOn: '請求日 {{date}}', createdAt: '記録日 {{date}}' },
+    captureSource: {
+      camera: 'アプリで撮影',
+      library: '写真ファイルの撮影日時',
+      undatedLibrary: '写真ライブラリから追加',
+    },
+    cover: {
+      moveInDate: '入居日 {{date}}',
+      moveOutDate: '退去日 {{date}}',
+      exportDate: '出力日 {{date}}',
+      dateSeparator: '　／　',
+      recordAndPhotoCounts: '記録 {{records}}・写真 {{photos}}',
+      notIncluded: '本書には含まれません',
+      claimSubtotal: '請求額メモの小計',
+      amountNote: '金額は入居者のメモであり、支払うべき金額を示すものではありません。',
+      omittedRooms: '本書に含まれない部屋：{{rooms}}。件数と金額はすべて小計です。',
+      recordsByRoom: '部屋ごとの記録件数',
+      record: '記録',
+      billItem: '請求の内容',
+      linkedRecords: { moveIn: '入居時の記録', preMoveOut: '退去前の記録' },
+      disclaimer:
+        '本書は入居者自身が「{{appName}}」で作成した記録です。法的助言や査定ではなく、返金や紛争の結果を保証するものでもありません。お困りの際は、貸主・管理会社・地域の相談窓口・専門家にご相談ください。',
+    },
+    comparison: {
+      title: '同じ箇所の比較',
+      noPhoto: '対応する写真は本書にありません',
+      sharedAmount: '{{spotCount}}箇所分の金額',
+      amountShownAbove: '金額は前出のとおり',
+    },
+  },
+});

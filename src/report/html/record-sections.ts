@@ -1,0 +1,94 @@
+import { getRecordDate, isBillDocument } from '@/domain/condition-record';
+import { groupBy } from '@/domain/group-by';
+import { formatDate, formatYen } from '@/i18n/formatters';
+import { getRecordTitle, getRoomName, getSymptomName, joinLabels } from '@/i18n/labels';
+
+import { CSS_LENGTH_SCALE, TEXT_STYLES } from '../layout/page-metrics';
+import { createTextFragment, type Block, type Fragment, type Heading } from '../layout/paginate';
+import { splitIntoLines } from '../layout/text-estimate';
+import type { ReportRecord, ReportSection } from '../report-model';
+
+import { createDetails, createHeading, formatRecordNumber, formatRecordReferences } from './headings';
+import { renderText, type ReportLocale } from './markup';
+import { createBillPageRow, createPhotoCell, createPhotoRow } from './photo-rows';
+
+/** A memo of up to this many lines stays with the heading, above the photos. A longer one follows them. */
+const MAX_LEADING_MEMO_LINE_COUNT = 6;
+
+export function createSectionBlocks(locale: ReportLocale, { timePoint, records }: ReportSection): Block[] {
+  const title = locale.t(`terms.timePoint.${timePoint}`);
+  const sectionHeading = createHeading(locale, { tagName: 'h2', title, className: timePoint });
+  return [...groupBy(records, (record) => record.room)].flatMap(([room, roomRecords]) => {
+    const roomHeading = createHeading(locale, { tagName: 'h3', title: getRoomName(locale.t, room) });
+    return roomRecords.flatMap((record) => createRecordBlocks(locale, record, [sectionHeading, roomHeading]));
+  });
+}
+
+/** The item name, part, symptom and severity, as far as the record has them. */
+export function getRecordDescription({ t }: ReportLocale, record: ReportRecord): string {
+  const { claimItemName, roomPart, symptom, severity } = record;
+  const severityText =
+    severity === null ? null : t('terms.severityValue', { severity: t(`terms.severity.${severity}`) });
+  const part = roomPart === null ? null : t(`terms.roomPart.${roomPart}`);
+  if (claimItemName !== null) {
+    return joinLabels(t, [
+      claimItemName,
+      part,
+      symptom === null ? null : getSymptomName(t, symptom),
+      severityText,
+    ]);
+  }
+  const isPhotoOfPart =
+    symptom === null && part !== null && record.photos.length > 0 && !isBillDocument(record);
+  return joinLabels(t, [
+    getRecordTitle(t, record),
+    isPhotoOfPart ? t('terms.photoOnly') : null,
+    severityText,
+  ]);
+}
+
+function createRecordBlocks(locale: ReportLocale, record: ReportRecord, parentHeadings: Heading[]): Block[] {
+  const photoRows = createPhotoRows(locale, record);
+  const memoLines = createMemoLines(record.memo);
+  // A bill's page needs the whole height below its heading.
+  const isMemoLeading = memoLines.length <= MAX_LEADING_MEMO_LINE_COUNT && !isBillDocument(record);
+  const heading = createRecordHeading(locale, record, isMemoLeading ? memoLines : []);
+
+  const contents = isMemoLeading ? photoRows : [...photoRows, ...memoLines];
+  if (contents.length === 0) contents.push(createTextFragment('', 0));
+  return contents.map((content) => ({ headings: [...parentHeadings, heading], content }));
+}
+
+function createRecordHeading(locale: ReportLocale, record: ReportRecord, memoLines: Fragment[]): Heading {
+  const { t, language } = locale;
+  const { date, source } = getRecordDate(record);
+  const amount =
+    record.claimAmountYen === null ? '' : `${t('terms.claimAmount')} ${formatYen(record.claimAmountYen)}`;
+  const references = formatRecordReferences(locale, [...record.earlierRecords, ...record.laterRecords]);
+  const links = references === '' ? '' : t('report.linkedRecords', { references });
+  return createHeading(locale, {
+    tagName: 'h4',
+    number: formatRecordNumber(locale, record),
+    title: getRecordDescription(locale, record),
+    aside: t(`report.recordDate.${source}`, { date: formatDate(date, language, 'long') }),
+    details: [createDetails(amount, links), ...memoLines],
+  });
+}
+
+function createPhotoRows(locale: ReportLocale, record: ReportRecord): Fragment[] {
+  if (isBillDocument(record)) return record.photos.map((photo) => createBillPageRow(locale, photo));
+  const cells = record.photos.map((photo) => createPhotoCell(locale, photo));
+  return Array.from({ length: Math.ceil(cells.length / 2) }, (_, rowIndex) =>
+    createPhotoRow(cells.slice(rowIndex * 2, rowIndex * 2 + 2)),
+  );
+}
+
+/** The lines are inline elements: on one page they join into a paragraph that the engine wraps itself. */
+function createMemoLines(memo: string): Fragment[] {
+  // Consecutive empty lines become one, so that no page holds only white space.
+  const text = memo.replace(/\r\n?/g, '\n').replace(/\n\s*\n/g, '\n\n');
+  const lineHeightPt = TEXT_STYLES.memo.lineHeightPt * CSS_LENGTH_SCALE;
+  return splitIntoLines(text, TEXT_STYLES.memo).map((line) =>
+    createTextFragment(renderText('span', 'memo', line), lineHeightPt),
+  );
+}
