@@ -1,0 +1,61 @@
+import { err, type Result } from 'neverthrow';
+import { z } from 'zod';
+
+import { MAX_PHOTOS_PER_RECORD, SEVERITIES, SYMPTOMS, type ConditionRecord } from './condition-record';
+import { hasDescription, parseRecordTexts, recordTextsSchema, type RecordTextErrors } from './record-texts';
+import { ROOM_PARTS } from './room-part';
+import { TIME_POINTS } from './time-point';
+
+/** The values of the Record Editor, which may be invalid. */
+export const recordFormSchema = recordTextsSchema.extend({
+  roomId: z.string().nullable(),
+  timePoint: z.enum(TIME_POINTS),
+  roomPart: z.enum(ROOM_PARTS).nullable(),
+  symptom: z.enum(SYMPTOMS).nullable(),
+  severity: z.enum(SEVERITIES).nullable(),
+  billedOn: z.iso.date().nullable(),
+  earlierRecordIds: z.array(z.string()),
+  /** Saved photos that are deleted when the form is saved. */
+  removedPhotoIds: z.array(z.string()),
+});
+export type RecordForm = z.infer<typeof recordFormSchema>;
+
+export type RecordFields = Omit<ConditionRecord, 'id' | 'residenceId' | 'createdAt' | 'updatedAt'>;
+
+export type RecordContentError = { type: 'noContent' } | { type: 'tooManyPhotos'; excessCount: number };
+
+export type RecordFormError = RecordContentError | { type: 'invalidText'; errors: RecordTextErrors };
+
+export function toRecordForm(record: RecordFields, earlierRecordIds: readonly string[]): RecordForm {
+  return {
+    roomId: record.roomId,
+    timePoint: record.timePoint,
+    roomPart: record.roomPart,
+    symptom: record.symptom,
+    severity: record.severity,
+    memo: record.memo,
+    claimAmountText: record.claimAmountYen?.toString() ?? '',
+    claimItemName: record.claimItemName ?? '',
+    billedOn: record.billedOn,
+    earlierRecordIds: [...earlierRecordIds],
+    removedPhotoIds: [],
+  };
+}
+
+export function findContentError(form: RecordForm, photoCount: number): RecordContentError | null {
+  if (photoCount > MAX_PHOTOS_PER_RECORD) {
+    return { type: 'tooManyPhotos', excessCount: photoCount - MAX_PHOTOS_PER_RECORD };
+  }
+  return photoCount === 0 && !hasDescription(form) ? { type: 'noContent' } : null;
+}
+
+export function parseRecordForm(form: RecordForm, photoCount: number): Result<RecordFields, RecordFormError> {
+  const contentError = findContentError(form, photoCount);
+  if (contentError !== null) return err(contentError);
+
+  const { roomId, timePoint, roomPart, symptom, severity } = form;
+  const billedOn = timePoint === 'postBilling' ? form.billedOn : null;
+  return parseRecordTexts(form)
+    .map((texts) => ({ ...texts, roomId, timePoint, roomPart, symptom, severity, billedOn }))
+    .mapErr((errors) => ({ type: 'invalidText', errors }));
+}
