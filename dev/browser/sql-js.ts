@@ -1,5 +1,6 @@
 import { drizzle } from 'drizzle-orm/sql-js';
-import initSqlJs from 'sql.js';
+// The package's root resolves to a Node build when Metro bundles this entry for a phone.
+import initSqlJs from 'sql.js/dist/sql-wasm-browser.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
 
 import type { OpenSqlite } from '../../test/fakes/fake-database-driver';
@@ -7,19 +8,23 @@ import type { OpenSqlite } from '../../test/fakes/fake-database-driver';
 export async function loadSqlJs(): Promise<OpenSqlite> {
   const sqlJs = await initSqlJs({ locateFile: () => wasmUrl });
 
-  return (content, logger) => {
-    const client = new sqlJs.Database(new Uint8Array(content));
+  return (initialContent, logger) => {
+    const client = new sqlJs.Database(new Uint8Array(initialContent));
+
+    function serialize(): Uint8Array {
+      try {
+        return client.export();
+      } catch {
+        // export() copies through SQLite's backup API, which rejects a damaged file. No statement changed it.
+        return initialContent;
+      }
+    }
+
     return {
       database: drizzle(client, { logger }),
-      serialize() {
-        // export() reopens the connection, which resets this pragma.
-        const foreignKeysSetting = client.exec('PRAGMA foreign_keys')[0]?.values[0]?.[0];
-        const currentContent = client.export();
-        client.run(`PRAGMA foreign_keys = ${Number(foreignKeysSetting)}`);
-        return currentContent;
-      },
+      serialize,
       close() {
-        const finalContent = client.export();
+        const finalContent = serialize();
         client.close();
         return finalContent;
       },

@@ -56,6 +56,9 @@
   min-width: 45%;
   cursor: pointer;
 }
+.system-dialog button:focus-visible {
+  outline: 2px solid rgb(128 128 128 / 45%);
+}
 .system-dialog button:active {
   opacity: 0.6;
 }
