@@ -3,6 +3,7 @@ import { desc, eq, inArray, max, type SQL } from 'drizzle-orm';
 import type { DraftPhoto, PhotoContent, PhotoMarker } from '@/domain/photo';
 import type { Database } from '@/services/database-driver';
 
+import { deletePendingCaptures, listPendingCapturesOfDraft } from './pending-captures';
 import { queueFileDeletions } from './pending-file-deletions';
 import { appendPhoto } from './photos';
 import { draftPhotos, drafts } from './schema';
@@ -28,9 +29,10 @@ export function upsertDraft(database: Database, draft: StoredDraft): void {
   database.insert(drafts).values(draft).onConflictDoUpdate({ target: drafts.key, set: changes }).run();
 }
 
-/** Queues the files of the draft's remaining photos for deletion. */
+/** Queues the files of the draft's remaining photos and pending shots for deletion. */
 export function deleteDraft(transaction: Database, draftKey: string): void {
   deleteDraftPhotosWhere(transaction, eq(draftPhotos.draftKey, draftKey));
+  deletePendingCaptures(transaction, listPendingCapturesOfDraft(transaction, draftKey));
   transaction.delete(drafts).where(eq(drafts.key, draftKey)).run();
 }
 

@@ -1,10 +1,16 @@
-import { eq } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 
+import { getDestinationResidenceId } from '@/domain/capture-destination';
 import type { Database } from '@/services/database-driver';
 
+import { queueFileDeletions } from './pending-file-deletions';
 import { pendingCaptures } from './schema';
 
 export type PendingCapture = typeof pendingCaptures.$inferSelect;
+
+export function getPendingCapture(database: Database, captureId: string): PendingCapture | null {
+  return database.select().from(pendingCaptures).where(eq(pendingCaptures.id, captureId)).get() ?? null;
+}
 
 /** In shutter order. */
 export function listPendingCaptures(database: Database): PendingCapture[] {
@@ -17,10 +23,24 @@ export function listPendingCapturesOfDraft(database: Database, draftKey: string)
   );
 }
 
+export function listPendingCapturesOfResidence(database: Database, residenceId: string): PendingCapture[] {
+  return listPendingCaptures(database).filter(
+    ({ destination }) => getDestinationResidenceId(destination) === residenceId,
+  );
+}
+
 export function insertPendingCapture(database: Database, capture: Omit<PendingCapture, 'sequence'>): void {
   database.insert(pendingCaptures).values(capture).run();
 }
 
-export function deletePendingCapture(database: Database, captureId: string): void {
-  database.delete(pendingCaptures).where(eq(pendingCaptures.id, captureId)).run();
+/** Queues the raw files for deletion in the same transaction. Returns the number of deleted rows. */
+export function deletePendingCaptures(transaction: Database, captures: readonly { id: string }[]): number {
+  const captureIds = captures.map(({ id }) => id);
+  const files = transaction
+    .delete(pendingCaptures)
+    .where(inArray(pendingCaptures.id, captureIds))
+    .returning({ fileUri: pendingCaptures.rawFileUri })
+    .all();
+  queueFileDeletions(transaction, files);
+  return files.length;
 }

@@ -4,6 +4,7 @@ import type { Residence } from '@/domain/residence';
 import type { Database } from '@/services/database-driver';
 
 import { deleteDraftsOfResidence } from './drafts';
+import { deletePendingCaptures, listPendingCapturesOfResidence } from './pending-captures';
 import { deleteRecordsWhere } from './records';
 import { records, residences } from './schema';
 import { getSetting } from './settings';
@@ -35,9 +36,10 @@ export function updateResidence(
   database.update(residences).set(changes).where(eq(residences.id, residenceId)).run();
 }
 
-/** Also deletes its rooms, records and drafts, and queues their files for deletion. */
+/** Also deletes its rooms, records, drafts and pending shots, and queues their files for deletion. */
 export function deleteResidence(transaction: Database, residenceId: string): void {
   deleteRecordsWhere(transaction, eq(records.residenceId, residenceId));
   deleteDraftsOfResidence(transaction, residenceId);
+  deletePendingCaptures(transaction, listPendingCapturesOfResidence(transaction, residenceId));
   transaction.delete(residences).where(eq(residences.id, residenceId)).run();
 }

@@ -1,18 +1,21 @@
 import type { RecordLocation, Symptom } from './condition-record';
 import type { RoomPart } from './room-part';
 
-/** Where a shot is filed. It is fixed at the shutter and stored with the PendingCapture. */
-export type CaptureDestination =
+type Spot = { location: RecordLocation; roomPart: RoomPart | null };
+
+/** Creates the record `recordId`, or continues it when it exists ("Add close-up"). */
+export type SymptomDestination = Spot & { type: 'symptom'; symptom: Symptom; recordId: string };
+
+/** Joins the Before-move-out record that is linked to the reference photo's record. */
+export type RetakeDestination = Spot & { type: 'retake'; referencePhotoId: string };
+
+export type RecordDestination =
   /** Joins the Photo-only record of this room and part. */
-  | { type: 'photoOnly'; location: RecordLocation; roomPart: RoomPart | null }
-  /** Creates the record `recordId`, or continues it when it exists ("Add close-up"). */
-  | {
-      type: 'symptom';
-      location: RecordLocation;
-      roomPart: RoomPart | null;
-      symptom: Symptom;
-      recordId: string;
-    }
-  /** Joins the Before-move-out record that is linked to the reference photo's record. */
-  | { type: 'retake'; location: RecordLocation; roomPart: RoomPart | null; referencePhotoId: string }
-  | { type: 'draft'; residenceId: string; draftKey: string };
+  (Spot & { type: 'photoOnly' }) | SymptomDestination | RetakeDestination;
+
+/** Where a shot is stored. It is fixed at the shutter and stored with the PendingCapture. */
+export type CaptureDestination = RecordDestination | { type: 'draft'; residenceId: string; draftKey: string };
+
+export function getDestinationResidenceId(destination: CaptureDestination): string {
+  return destination.type === 'draft' ? destination.residenceId : destination.location.residenceId;
+}

@@ -68,6 +68,11 @@ export function isBillDocument(
   );
 }
 
+/** True when the user has typed something into the record. */
+export function hasUserNotes(record: ConditionRecord): boolean {
+  return record.memo !== '' || record.claimAmountYen !== null || record.claimItemName !== null;
+}
+
 /** Returns a Photo-only record, the default that asserts neither damage nor its absence. */
 export function createBlankRecord(
   id: string,

@@ -16,7 +16,7 @@ export function getPhotoFileUri(sha256: string): string {
 }
 
 export function getPhotoFileName(fileUri: string): string {
-  return fileUri.slice(PHOTO_DIRECTORY.length + 1);
+  return fileUri.slice(fileUri.lastIndexOf('/') + 1);
 }
 
 export function getPreviewFileUri(fileUri: string): string {

@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import type { Result } from 'neverthrow';
 
 import { openDatabase, type OpenDatabaseError } from '@/database/open-database';
+import { createCaptureQueueState } from '@/services/capture-queue-state';
 import type { DeviceServices } from '@/services/device-services';
 import type { Services } from '@/services/services';
 
@@ -13,6 +14,7 @@ export async function startServices(
   const connection = await openDatabase(deviceServices);
   return connection.map(({ database }) => ({
     ...deviceServices,
+    captureQueue: createCaptureQueueState(),
     database,
     notifyCommit,
     photoFileMutex: new Mutex(),

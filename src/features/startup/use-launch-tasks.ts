@@ -1,7 +1,9 @@
 import { useEffect } from 'react';
 
+import { deleteStaleWorkDirectories } from '@/backup/work-directory';
 import { useForegroundEffect } from '@/components/use-foreground-effect';
 import { usePurchaseSync } from '@/features/purchase/use-purchase-sync';
+import { retryPendingCaptures } from '@/photos/capture-queue';
 import { processPendingFileDeletions } from '@/photos/file-cleanup';
 import { importInterruptedPick } from '@/photos/pick-photos';
 import { removeExpiredExports } from '@/services/export-files';
@@ -13,11 +15,13 @@ export function useLaunchTasks(): void {
   usePurchaseSync();
 
   useEffect(() => {
+    deleteStaleWorkDirectories(services.fileStorage);
     void processPendingFileDeletions(services);
     removeExpiredExports(services);
   }, [services]);
 
   useForegroundEffect(() => {
+    void retryPendingCaptures(services);
     void importInterruptedPick(services);
   });
 }
