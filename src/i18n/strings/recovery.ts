@@ -1,3 +1,56 @@
 import { defineStrings } from '../define-strings';
 
-export const recoveryStrings = defineStrings({ en: {}, ja: {} });
+export const recoveryStrings = defineStrings({
+  en: {
+    title: 'Your records could not be opened',
+    cause: {
+      databaseDamaged: 'The file that holds them could not be read. Nothing has been deleted.',
+      migrationFailed:
+        'They could not be updated for this version of the app. Nothing has been deleted. Check your free storage and try again.',
+      databaseNewer:
+        'They were saved by a newer version of the app. Nothing has been deleted. Update the app.',
+    },
+    retryFailed: 'They still could not be opened.',
+    options: 'If trying again does not help',
+    rawData: {
+      label: 'Save the raw data',
+      description: 'Copies all your photos and the records file, as they are, to a location that you choose.',
+      saved: 'Raw data saved',
+    },
+    restoreDescription: 'Starts again from a backup that you saved earlier.',
+    keepInstalled: 'Do not delete the app: that would also delete your photos.',
+    details: 'Details: {{details}}',
+    confirm: {
+      title: 'Only the records in this backup will be shown',
+      message:
+        'The data that could not be opened is set aside on this phone, not deleted. If you took photos after this backup, go back and save the raw data first.',
+      action: 'Restore this backup',
+    },
+  },
+  ja: {
+    title: '記録を開けませんでした',
+    cause: {
+      databaseDamaged: '記録の保存ファイルを読み込めませんでした。データは削除していません。',
+      migrationFailed:
+        '記録をこのバージョン用に更新できませんでした。データは削除していません。空き容量を確認して、もう一度お試しください。',
+      databaseNewer:
+        '新しいバージョンのアプリで保存された記録です。データは削除していません。アプリを更新してください。',
+    },
+    retryFailed: 'まだ開けません。ほかの方法をお試しください。',
+    options: '何度試しても開けないとき',
+    rawData: {
+      label: 'データをそのまま保存',
+      description: 'すべての写真と記録のファイルを、選んだ場所にコピーします。',
+      saved: 'データを保存しました',
+    },
+    restoreDescription: '以前に保存したバックアップから再開します。',
+    keepInstalled: 'アプリは削除しないでください。写真も一緒に消えてしまいます。',
+    details: '詳細：{{details}}',
+    confirm: {
+      title: 'このバックアップの記録だけが表示されます',
+      message:
+        '開けなかったデータは削除せず、端末内に別に残します。このバックアップより後に撮った写真がある場合は、先に戻って「データをそのまま保存」を行ってください。',
+      action: 'このバックアップを復元',
+    },
+  },
+});

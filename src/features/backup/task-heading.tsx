@@ -1,0 +1,59 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { Icon } from '@/components/icon';
+import { radius, spacing, useColors } from '@/components/theme';
+import { useAnnouncement } from '@/components/use-announcement';
+
+type TaskHeadingProps = {
+  icon: LucideIcon;
+  title: string;
+  message: string;
+  /** `success` inverts the icon. Both `success` and `outcome` are announced. */
+  type?: 'introduction' | 'outcome' | 'success';
+};
+
+/** The centred icon, title and message at the top of a backup, restore or recovery step. */
+export function TaskHeading({ icon, title, message, type = 'introduction' }: TaskHeadingProps): ReactElement {
+  const colors = useColors();
+  const isSuccess = type === 'success';
+  useAnnouncement(type === 'introduction' ? null : title);
+  return (
+    <View style={styles.heading}>
+      <View style={[styles.iconCircle, { backgroundColor: isSuccess ? colors.primary : colors.muted }]}>
+        <Icon
+          icon={icon}
+          color={isSuccess ? 'onPrimary' : 'text'}
+          size={34}
+          strokeWidth={isSuccess ? 2.5 : 1.5}
+        />
+      </View>
+      <AppText role="heading" variant="subtitle" isCentered>
+        {title}
+      </AppText>
+      <AppText color="textSecondary" isCentered>
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingTop: spacing.xl,
+    paddingBottom: spacing.md,
+  },
+  iconCircle: {
+    width: 80,
+    height: 80,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: spacing.sm,
+    borderRadius: radius.round,
+  },
+});
