@@ -1,6 +1,6 @@
 const { require: requireTypeScript } = require('tsx/cjs/api');
 
-const rootConfig = requireTypeScript('../app.config.ts', __filename).default;
+const rootConfig = requireTypeScript('../app.config.ts', module.filename).default;
 
 /** Makes each `./` path in `value` relative to this directory instead of the repository root. */
 function rebasePaths(value) {

@@ -15,6 +15,7 @@ export const test = baseTest.extend<{ taps: TapCounter }>({
     await runTest(page);
     expect(problems).toEqual([]);
   },
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
   taps: async ({}, runTest) => {
     const taps: TapCounter = {
       count: 0,
