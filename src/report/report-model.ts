@@ -1,5 +1,5 @@
 import { sumClaimAmounts } from '@/domain/claim-amount';
-import type { RecordWithPhotos } from '@/domain/condition-record';
+import { isBillDocument, type RecordWithPhotos } from '@/domain/condition-record';
 import type { LocalDate } from '@/domain/date-time';
 import { groupBy } from '@/domain/group-by';
 import type { Photo } from '@/domain/photo';
@@ -89,7 +89,12 @@ function numberRecords(
   timePoints: readonly TimePoint[],
   rooms: readonly (Room | null)[],
 ): ReportRecord[] {
-  const recordsByRoomId = groupBy(records, (record) => record.roomId);
+  // The bill's pages come last, so that they do not separate its lines.
+  const orderedRecords = [
+    ...records.filter((record) => !isBillDocument(record)),
+    ...records.filter(isBillDocument),
+  ];
+  const recordsByRoomId = groupBy(orderedRecords, (record) => record.roomId);
   return timePoints
     .flatMap((timePoint) =>
       rooms.flatMap((room) =>

@@ -9,9 +9,9 @@ export const reportStrings = defineStrings({
     linkedRecords: 'Linked records: {{references}}',
     recordDate: { takenAt: 'Taken {{date}}', billedOn: 'Billed {{date}}', createdAt: 'Recorded {{date}}' },
     captureSource: {
-      camera: 'Taken in the app',
-      library: 'Time from the photo file',
-      undatedLibrary: 'From the photo library',
+      camera: 'In-app camera',
+      library: 'Photo file’s time',
+      undatedLibrary: 'Photo library',
     },
     cover: {
       moveInDate: 'Moved in {{date}}',

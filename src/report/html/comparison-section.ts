@@ -1,4 +1,3 @@
-import { formatYen } from '@/i18n/formatters';
 import { getRecordTitle, getRoomName, joinLabels } from '@/i18n/labels';
 
 import {
@@ -8,10 +7,16 @@ import {
   type Comparison,
   type PhotoPair,
 } from '../comparisons';
-import { createTextFragment, type Block, type Fragment, type Heading } from '../layout/paginate';
+import { createBlocks, type Block, type Fragment, type Heading } from '../layout/paginate';
 import type { ReportModel } from '../report-model';
 
-import { createDetails, createHeading, formatRecordNumber, formatRecordReferences } from './headings';
+import {
+  createDetails,
+  createHeading,
+  formatAmount,
+  formatRecordNumber,
+  formatRecordReferences,
+} from './headings';
 import type { ReportLocale } from './markup';
 import { createAbsentPhotoCell, createPhotoCell, createPhotoRow, getPhotoCellHeight } from './photo-rows';
 
@@ -20,8 +25,7 @@ export function createComparisonBlocks(locale: ReportLocale, model: ReportModel)
   return buildComparisons(model.records).flatMap((comparison) => {
     const headings = [sectionHeading, createComparisonHeading(locale, comparison)];
     const rows = comparison.photoPairs.map((pair) => createPairRow(locale, pair));
-    const contents = rows.length > 0 ? rows : [createTextFragment('', 0)];
-    return contents.map((content) => ({ headings, content }));
+    return createBlocks(headings, rows);
   });
 }
 
@@ -47,8 +51,7 @@ function createChargeDetails(locale: ReportLocale, charge: ComparedCharge): Frag
 
   const sharedNote =
     comparisonCount > 1 ? t('report.comparison.sharedAmount', { spotCount: comparisonCount }) : null;
-  const amount = `${t('terms.claimAmount')} ${formatYen(record.claimAmountYen)}`;
-  return createDetails(amount, joinLabels(t, [item, sharedNote]));
+  return createDetails(formatAmount(locale, record), joinLabels(t, [item, sharedNote]));
 }
 
 function createPairRow(locale: ReportLocale, { earlier, later }: PhotoPair): Fragment {

@@ -3,17 +3,22 @@ import type { TimePoint } from '@/domain/time-point';
 import { formatNumber, formatYen, NO_VALUE } from '@/i18n/formatters';
 import { getRecordTitle, getRoomName } from '@/i18n/labels';
 
-import { CONTENT_WIDTH_PT, CSS_LENGTH_SCALE, TEXT_STYLES } from '../layout/page-metrics';
+import { CONTENT_WIDTH_PT, TEXT_STYLES, toPercent } from '../layout/page-metrics';
+import {
+  createBlocks,
+  createTextFragment,
+  joinFragments,
+  type Block,
+  type Fragment,
+} from '../layout/paginate';
 import { estimateTextHeight } from '../layout/text-estimate';
 import { filterByTimePoint, type ReportModel, type ReportRecord } from '../report-model';
 
-import { formatRecordNumber, formatRecordNumbers } from './headings';
+import { createSpacer, formatRecordNumber, formatRecordNumbers } from './headings';
 import { escapeHtml, type ReportLocale } from './markup';
 
-const TABLE_MARGIN_PT = 14;
+const TABLE_GAP_PT = 18;
 const CELL_PADDING_PT = 6;
-
-export type CoverPart = { html: string; heightPt: number };
 
 /** `widthShare` is relative to the other columns. */
 type Column<Row> = {
@@ -28,9 +33,9 @@ export function getTotalLabel({ t }: ReportLocale, model: ReportModel): string {
   return model.omittedRooms.length > 0 ? t('report.cover.claimSubtotal') : t('terms.claimTotal');
 }
 
-export function createRoomTable({ t }: ReportLocale, model: ReportModel): CoverPart {
+export function createRoomTable({ t }: ReportLocale, model: ReportModel): Block[] {
   return createTable(model.rooms, [
-    { title: t('report.cover.recordsByRoom'), widthShare: 3, getText: (room) => getRoomName(t, room) },
+    { title: t('report.cover.recordsByRoom'), widthShare: 3.2, getText: (room) => getRoomName(t, room) },
     ...model.sections.map(({ timePoint, records }) => ({
       title: t(`terms.timePoint.${timePoint}`),
       widthShare: 1,
@@ -43,19 +48,19 @@ export function createRoomTable({ t }: ReportLocale, model: ReportModel): CoverP
   ]);
 }
 
-export function createBillTable(locale: ReportLocale, model: ReportModel): CoverPart {
+export function createBillTable(locale: ReportLocale, model: ReportModel): Block[] {
   const { t } = locale;
   const createLinkColumn = (timePoint: Exclude<TimePoint, 'postBilling'>): Column<ReportRecord> => ({
     title: t(`report.cover.linkedRecords.${timePoint}`),
-    widthShare: 16,
+    widthShare: 17,
     getText: (line) =>
       formatRecordNumbers(locale, filterByTimePoint(line.earlierRecords, timePoint)) || NO_VALUE,
   });
   return createTable(model.billLines, [
-    { title: t('report.cover.record'), widthShare: 9, getText: (line) => formatRecordNumber(locale, line) },
+    { title: t('report.cover.record'), widthShare: 10, getText: (line) => formatRecordNumber(locale, line) },
     {
       title: t('report.cover.billItem'),
-      widthShare: 29,
+      widthShare: 31,
       getText: (line) => getRecordTitle(t, line),
       sumText: getTotalLabel(locale, model),
     },
@@ -65,7 +70,7 @@ export function createBillTable(locale: ReportLocale, model: ReportModel): Cover
     ),
     {
       title: t('terms.claimAmount'),
-      widthShare: 15,
+      widthShare: 17,
       isNumeric: true,
       getText: (line) => formatYen(line.claimAmountYen),
       sumText: formatYen(sumClaimAmounts(model.billLines.map((line) => line.claimAmountYen))),
@@ -73,46 +78,36 @@ export function createBillTable(locale: ReportLocale, model: ReportModel): Cover
   ]);
 }
 
-function createTable<Row>(rows: readonly Row[], columns: readonly Column<Row>[]): CoverPart {
-  if (rows.length === 0) return { html: '', heightPt: 0 };
-  const totalShare = columns.reduce((sum, column) => sum + column.widthShare, 0);
-
-  function createRow(
-    tagName: 'th' | 'td',
-    className: string,
-    getText: (column: Column<Row>) => string,
-  ): CoverPart {
-    const cells = columns.map((column) => {
-      const text = getText(column);
-      const widthFraction = column.widthShare / totalShare;
-      const attributes = `class="${column.isNumeric ? 'numeric' : ''}" style="width:${widthFraction * 100}%"`;
-      const textWidthPt = CONTENT_WIDTH_PT * widthFraction - CELL_PADDING_PT;
-      return {
-        html: `<${tagName} ${attributes}>${escapeHtml(text)}</${tagName}>`,
-        heightPt: estimateTextHeight(text, TEXT_STYLES.tableCell, textWidthPt),
-      };
-    });
-    return {
-      html: `<tr class="${className}">${cells.map((cell) => cell.html).join('')}</tr>`,
-      heightPt: Math.max(...cells.map((cell) => cell.heightPt)),
-    };
-  }
-
-  const header = createRow('th', '', (column) => column.title);
-  const bodyRows = rows.map((row) => createRow('td', '', (column) => column.getText(row)));
+/** The header row is a heading, so it is repeated on each page. WebKit would split the rows of a real table. */
+function createTable<Row>(rows: readonly Row[], columns: readonly Column<Row>[]): Block[] {
+  if (rows.length === 0) return [];
+  const headerRow = createTableRow(columns, 'header', (column) => column.title);
+  const header = joinFragments([createSpacer(TABLE_GAP_PT), headerRow]);
+  const bodyRows = rows.map((row) => createTableRow(columns, '', (column) => column.getText(row)));
   if (columns.some((column) => column.sumText !== undefined)) {
-    bodyRows.push(createRow('td', 'sum', (column) => column.sumText ?? ''));
+    bodyRows.push(createTableRow(columns, 'sum', (column) => column.sumText ?? ''));
   }
-  const body = joinCoverParts(bodyRows);
-  return {
-    html: `<table><thead>${header.html}</thead><tbody>${body.html}</tbody></table>`,
-    heightPt: TABLE_MARGIN_PT * CSS_LENGTH_SCALE + header.heightPt + body.heightPt,
-  };
+  return createBlocks([{ first: header, continued: header }], bodyRows);
 }
 
-export function joinCoverParts(parts: readonly CoverPart[]): CoverPart {
-  return {
-    html: parts.map((part) => part.html).join(''),
-    heightPt: parts.reduce((heightPt, part) => heightPt + part.heightPt, 0),
-  };
+function createTableRow<Row>(
+  columns: readonly Column<Row>[],
+  className: 'header' | 'sum' | '',
+  getText: (column: Column<Row>) => string,
+): Fragment {
+  const style = className === 'header' ? TEXT_STYLES.tableHeader : TEXT_STYLES.tableCell;
+  const totalShare = columns.reduce((sum, column) => sum + column.widthShare, 0);
+  const cells = columns.map((column) => {
+    const text = getText(column);
+    const widthPt = (CONTENT_WIDTH_PT * column.widthShare) / totalShare;
+    const attributes = `class="${column.isNumeric ? 'numeric' : ''}" style="width:${toPercent(widthPt, CONTENT_WIDTH_PT)}"`;
+    return {
+      html: `<p ${attributes}>${escapeHtml(text)}</p>`,
+      heightPt: estimateTextHeight(text, style, widthPt - CELL_PADDING_PT),
+    };
+  });
+  return createTextFragment(
+    `<div class="table-row ${className}">${cells.map((cell) => cell.html).join('')}</div>`,
+    Math.max(...cells.map((cell) => cell.heightPt)),
+  );
 }

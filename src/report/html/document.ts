@@ -51,7 +51,7 @@ h4 { ${renderSpacedFont(TEXT_STYLES.recordHeading)} }
 .memo { white-space: pre-wrap; }
 
 .photo-row { page-break-inside: avoid; padding-top: ${PHOTO_ROW_GAP_PT}pt; font-size: 0; line-height: 0; }
-.photo-cell { display: inline-block; vertical-align: top; }
+.photo-cell { display: inline-block; vertical-align: top; ${renderFont(TEXT_STYLES.memo)} }
 .frame { position: relative; }
 .frame > img, .frame > svg, .frame > .outline { position: absolute; top: 0; left: 0; width: 100%; height: 100%; }
 .frame > img { object-fit: contain; ${renderFont(TEXT_STYLES.details)} }
@@ -68,14 +68,12 @@ h1 { ${renderSpacedFont(TEXT_STYLES.coverTitle)} }
 .totals { display: flex; justify-content: space-between; padding: 16pt 0 4pt; }
 .total { width: 32%; padding-top: 5pt; border-top: 2.5pt solid; }
 .total .amount { font-size: 16pt; line-height: 22pt; font-weight: 700; color: ${COLORS.text}; }
-.note { margin-top: 14pt; padding: 6pt 9pt; border: 0.75pt solid ${COLORS.rule}; page-break-inside: avoid; }
-table { width: 100%; margin-top: 14pt; border-collapse: collapse; table-layout: fixed; }
-tr { page-break-inside: avoid; }
-th, td { ${renderFont(TEXT_STYLES.tableCell)} padding: 2.5pt 3pt; text-align: left; vertical-align: top; }
-th { font-size: 7.5pt; vertical-align: bottom; color: ${COLORS.textSecondary}; border-bottom: 0.75pt solid ${COLORS.text}; }
-td { border-bottom: 0.5pt solid ${COLORS.rule}; }
+.note { margin-top: 18pt; padding: 6pt 9pt; border: 0.75pt solid ${COLORS.rule}; }
+.table-row { display: flex; border-bottom: 0.5pt solid ${COLORS.rule}; ${renderFont(TEXT_STYLES.tableCell)} }
+.table-row p { padding: 3pt; }
+.table-row.header { ${renderFont(TEXT_STYLES.tableHeader)} font-weight: 700; color: ${COLORS.textSecondary}; border-color: ${COLORS.text}; }
+.table-row.sum { font-weight: 700; border-color: ${COLORS.text}; }
 .numeric { text-align: right; }
-.sum td { font-weight: 700; border-top: 0.75pt solid ${COLORS.text}; border-bottom: 0; }
 `;
 
 export function renderPage(page: Page, imageSources: ImageSources): RenderedPage {

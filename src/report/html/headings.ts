@@ -1,8 +1,9 @@
 import { groupBy } from '@/domain/group-by';
+import { formatYen } from '@/i18n/formatters';
 import { joinLabels } from '@/i18n/labels';
 
-import { TEXT_STYLES, type TextStyle } from '../layout/page-metrics';
-import { createTextFragment, sumHeights, type Fragment, type Heading } from '../layout/paginate';
+import { CSS_LENGTH_SCALE, TEXT_STYLES, type TextStyle } from '../layout/page-metrics';
+import { createTextFragment, joinFragments, type Fragment, type Heading } from '../layout/paginate';
 import { estimateTextHeight } from '../layout/text-estimate';
 import type { ReportRecord } from '../report-model';
 
@@ -38,24 +39,28 @@ export function createHeading({ t }: ReportLocale, content: HeadingContent): Hea
   const firstFragments = [createLine(renderText('span', 'aside', aside) + titleHtml, aside), ...details];
   const continuedText = t('report.continued');
   return {
-    first: {
-      heightPt: sumHeights(firstFragments),
-      images: [],
-      renderHtml: (imageSources) =>
-        firstFragments.map((fragment) => fragment.renderHtml(imageSources)).join(''),
-    },
+    first: joinFragments(firstFragments),
     continued: createLine(`${titleHtml} ${renderText('span', 'continued', continuedText)}`, continuedText),
   };
 }
 
+export function createSpacer(heightPt: number): Fragment {
+  return createTextFragment(`<div style="height:${heightPt}pt"></div>`, heightPt * CSS_LENGTH_SCALE);
+}
+
 /** One line of facts below a heading. `emphasizedText` comes first, in bold. */
-export function createDetails(emphasizedText: string, text: string): Fragment {
+export function createDetails(emphasizedText: string, text: string, widthPt?: number): Fragment {
   const separator = emphasizedText !== '' && text !== '' ? '\u3000' : '';
   const innerHtml = renderText('b', '', emphasizedText) + separator + renderText('span', 'secondary', text);
   return createTextFragment(
     innerHtml === '' ? '' : `<p class="details">${innerHtml}</p>`,
-    estimateTextHeight(emphasizedText + separator + text, TEXT_STYLES.details),
+    estimateTextHeight(emphasizedText + separator + text, TEXT_STYLES.details, widthPt),
   );
+}
+
+/** Empty when the record has no amount. */
+export function formatAmount({ t }: ReportLocale, { claimAmountYen }: ReportRecord): string {
+  return claimAmountYen === null ? '' : `${t('terms.claimAmount')} ${formatYen(claimAmountYen)}`;
 }
 
 export function formatRecordNumber({ t }: ReportLocale, record: ReportRecord): string {

@@ -18,8 +18,8 @@ import type { ReportPhoto } from '../report-model';
 import { escapeHtml, renderText, type ReportLocale } from './markup';
 
 /** In points. A page holds three rows of 4:3 photos, or two rows of upright ones, with their headings. */
-const CELL_SIZE: Size = { width: 244, height: 272 };
-const CELL_GAP_PT = 14;
+export const CELL_SIZE: Size = { width: 247, height: 280 };
+const CELL_GAP_PT = 16;
 /** The whole page below the headings of a bill. */
 const BILL_PAGE_SIZE: Size = { width: CONTENT_WIDTH_PT, height: 650 };
 /** Keeps the text of a placeholder inside its frame. */

@@ -1,19 +1,35 @@
 import { getRecordDate, isBillDocument } from '@/domain/condition-record';
 import { groupBy } from '@/domain/group-by';
-import { formatDate, formatYen } from '@/i18n/formatters';
+import { formatDate } from '@/i18n/formatters';
 import { getRecordTitle, getRoomName, getSymptomName, joinLabels } from '@/i18n/labels';
 
-import { CSS_LENGTH_SCALE, TEXT_STYLES } from '../layout/page-metrics';
-import { createTextFragment, type Block, type Fragment, type Heading } from '../layout/paginate';
+import { CONTENT_WIDTH_PT, CSS_LENGTH_SCALE, TEXT_STYLES } from '../layout/page-metrics';
+import {
+  createBlocks,
+  createTextFragment,
+  joinFragments,
+  type Block,
+  type Fragment,
+  type Heading,
+} from '../layout/paginate';
 import { splitIntoLines } from '../layout/text-estimate';
 import type { ReportRecord, ReportSection } from '../report-model';
 
-import { createDetails, createHeading, formatRecordNumber, formatRecordReferences } from './headings';
+import {
+  createDetails,
+  createHeading,
+  formatAmount,
+  formatRecordNumber,
+  formatRecordReferences,
+} from './headings';
 import { renderText, type ReportLocale } from './markup';
-import { createBillPageRow, createPhotoCell, createPhotoRow } from './photo-rows';
+import { CELL_SIZE, createBillPageRow, createPhotoCell, createPhotoRow } from './photo-rows';
 
 /** A memo of up to this many lines stays with the heading, above the photos. A longer one follows them. */
 const MAX_LEADING_MEMO_LINE_COUNT = 6;
+
+/** `details` stays with the heading; a page can end after each element of `contents`. */
+type RecordBody = { details: Fragment[]; contents: Fragment[] };
 
 export function createSectionBlocks(locale: ReportLocale, { timePoint, records }: ReportSection): Block[] {
   const title = locale.t(`terms.timePoint.${timePoint}`);
@@ -25,7 +41,7 @@ export function createSectionBlocks(locale: ReportLocale, { timePoint, records }
 }
 
 /** The item name, part, symptom and severity, as far as the record has them. */
-export function getRecordDescription({ t }: ReportLocale, record: ReportRecord): string {
+function getRecordDescription({ t }: ReportLocale, record: ReportRecord): string {
   const { claimItemName, roomPart, symptom, severity } = record;
   const severityText =
     severity === null ? null : t('terms.severityValue', { severity: t(`terms.severity.${severity}`) });
@@ -48,31 +64,48 @@ export function getRecordDescription({ t }: ReportLocale, record: ReportRecord):
 }
 
 function createRecordBlocks(locale: ReportLocale, record: ReportRecord, parentHeadings: Heading[]): Block[] {
-  const photoRows = createPhotoRows(locale, record);
-  const memoLines = createMemoLines(record.memo);
-  // A bill's page needs the whole height below its heading.
-  const isMemoLeading = memoLines.length <= MAX_LEADING_MEMO_LINE_COUNT && !isBillDocument(record);
-  const heading = createRecordHeading(locale, record, isMemoLeading ? memoLines : []);
-
-  const contents = isMemoLeading ? photoRows : [...photoRows, ...memoLines];
-  if (contents.length === 0) contents.push(createTextFragment('', 0));
-  return contents.map((content) => ({ headings: [...parentHeadings, heading], content }));
-}
-
-function createRecordHeading(locale: ReportLocale, record: ReportRecord, memoLines: Fragment[]): Heading {
   const { t, language } = locale;
   const { date, source } = getRecordDate(record);
-  const amount =
-    record.claimAmountYen === null ? '' : `${t('terms.claimAmount')} ${formatYen(record.claimAmountYen)}`;
-  const references = formatRecordReferences(locale, [...record.earlierRecords, ...record.laterRecords]);
-  const links = references === '' ? '' : t('report.linkedRecords', { references });
-  return createHeading(locale, {
+  const { details, contents } = arrangeSinglePhoto(locale, record) ?? arrangeRecord(locale, record);
+  const heading = createHeading(locale, {
     tagName: 'h4',
     number: formatRecordNumber(locale, record),
     title: getRecordDescription(locale, record),
     aside: t(`report.recordDate.${source}`, { date: formatDate(date, language, 'long') }),
-    details: [createDetails(amount, links), ...memoLines],
+    details,
   });
+  return createBlocks([...parentHeadings, heading], contents);
+}
+
+/** Puts the text into the free cell beside a record's only photo. Null when it does not fit there. */
+function arrangeSinglePhoto(locale: ReportLocale, record: ReportRecord): RecordBody | null {
+  const [photo] = record.photos;
+  if (photo === undefined || record.photos.length > 1 || isBillDocument(record)) return null;
+  const { width } = CELL_SIZE;
+  const photoCell = createPhotoCell(locale, photo);
+  const textCell = joinFragments([
+    createDetails(formatAmount(locale, record), '', width),
+    ...createMemoLines(record.memo, width),
+    createDetails('', formatLinks(locale, record), width),
+  ]);
+  if (textCell.heightPt > photoCell.heightPt) return null;
+  return { details: [], contents: [createPhotoRow([photoCell, textCell])] };
+}
+
+function arrangeRecord(locale: ReportLocale, record: ReportRecord): RecordBody {
+  const facts = createDetails(formatAmount(locale, record), formatLinks(locale, record));
+  const photoRows = createPhotoRows(locale, record);
+  const memoLines = createMemoLines(record.memo, CONTENT_WIDTH_PT);
+  // A bill's page needs the whole height below its heading.
+  const isMemoLeading = memoLines.length <= MAX_LEADING_MEMO_LINE_COUNT && !isBillDocument(record);
+  return isMemoLeading
+    ? { details: [facts, ...memoLines], contents: photoRows }
+    : { details: [facts], contents: [...photoRows, ...memoLines] };
+}
+
+function formatLinks(locale: ReportLocale, record: ReportRecord): string {
+  const references = formatRecordReferences(locale, [...record.earlierRecords, ...record.laterRecords]);
+  return references === '' ? '' : locale.t('report.linkedRecords', { references });
 }
 
 function createPhotoRows(locale: ReportLocale, record: ReportRecord): Fragment[] {
@@ -84,11 +117,11 @@ function createPhotoRows(locale: ReportLocale, record: ReportRecord): Fragment[]
 }
 
 /** The lines are inline elements: on one page they join into a paragraph that the engine wraps itself. */
-function createMemoLines(memo: string): Fragment[] {
+function createMemoLines(memo: string, widthPt: number): Fragment[] {
   // Consecutive empty lines become one, so that no page holds only white space.
   const text = memo.replace(/\r\n?/g, '\n').replace(/\n\s*\n/g, '\n\n');
   const lineHeightPt = TEXT_STYLES.memo.lineHeightPt * CSS_LENGTH_SCALE;
-  return splitIntoLines(text, TEXT_STYLES.memo).map((line) =>
+  return splitIntoLines(text, TEXT_STYLES.memo, widthPt).map((line) =>
     createTextFragment(renderText('span', 'memo', line), lineHeightPt),
   );
 }

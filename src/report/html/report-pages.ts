@@ -2,7 +2,7 @@ import { paginate, type Page } from '../layout/paginate';
 import type { ReportModel } from '../report-model';
 
 import { createComparisonBlocks } from './comparison-section';
-import { createCoverPage } from './cover';
+import { createCoverPages } from './cover';
 import type { ReportLocale } from './markup';
 import { createSectionBlocks } from './record-sections';
 
@@ -12,5 +12,5 @@ export function createReportPages(locale: ReportLocale, model: ReportModel): Pag
     ...(model.hasComparison ? createComparisonBlocks(locale, model) : []),
     ...model.sections.flatMap((section) => createSectionBlocks(locale, section)),
   ];
-  return [createCoverPage(locale, model), ...paginate(blocks)];
+  return [...createCoverPages(locale, model), ...paginate(blocks)];
 }

@@ -15,12 +15,13 @@ export type TextStyle = { fontSizePt: number; lineHeightPt: number; spacingPt: n
 export const TEXT_STYLES = {
   coverTitle: { fontSizePt: 24, lineHeightPt: 32, spacingPt: 2 },
   sectionHeading: { fontSizePt: 14, lineHeightPt: 20, spacingPt: 5 },
-  roomHeading: { fontSizePt: 11.5, lineHeightPt: 16, spacingPt: 7 },
-  recordHeading: { fontSizePt: 9.5, lineHeightPt: 15, spacingPt: 7 },
+  roomHeading: { fontSizePt: 11.5, lineHeightPt: 14, spacingPt: 7 },
+  recordHeading: { fontSizePt: 9.5, lineHeightPt: 15, spacingPt: 6 },
   details: { fontSizePt: 8.5, lineHeightPt: 13, spacingPt: 0 },
   memo: { fontSizePt: 9.5, lineHeightPt: 15, spacingPt: 0 },
-  caption: { fontSizePt: 7.5, lineHeightPt: 11, spacingPt: 2 },
-  tableCell: { fontSizePt: 8.5, lineHeightPt: 12, spacingPt: 6 },
+  caption: { fontSizePt: 7.5, lineHeightPt: 10, spacingPt: 2 },
+  tableHeader: { fontSizePt: 7.5, lineHeightPt: 12, spacingPt: 6.75 },
+  tableCell: { fontSizePt: 8.5, lineHeightPt: 12, spacingPt: 6.75 },
 } satisfies Record<string, TextStyle>;
 
 export const PHOTO_ROW_GAP_PT = 3;

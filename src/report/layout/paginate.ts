@@ -22,6 +22,20 @@ export function createTextFragment(html: string, heightPt: number): Fragment {
   return { heightPt, images: [], renderHtml: () => html };
 }
 
+export function joinFragments(fragments: readonly Fragment[]): Fragment {
+  return {
+    heightPt: sumHeights(fragments),
+    images: fragments.flatMap((fragment) => fragment.images),
+    renderHtml: (imageSources) => fragments.map((fragment) => fragment.renderHtml(imageSources)).join(''),
+  };
+}
+
+/** Without contents, one empty block carries the headings. */
+export function createBlocks(headings: readonly Heading[], contents: readonly Fragment[]): Block[] {
+  const nonEmptyContents = contents.length > 0 ? contents : [createTextFragment('', 0)];
+  return nonEmptyContents.map((content) => ({ headings, content }));
+}
+
 export function sumHeights(fragments: readonly Fragment[]): number {
   return fragments.reduce((heightPt, fragment) => heightPt + fragment.heightPt, 0);
 }

@@ -2,10 +2,11 @@ import { CONTENT_WIDTH_PT, CSS_LENGTH_SCALE, type TextStyle } from './page-metri
 
 // Upper bounds for the system sans-serif fonts, in em.
 const CHARACTER_WIDTHS: [RegExp, number][] = [
-  [/[ !',.:;Ifijlt|]/, 0.32],
+  [/[ !',.:;Ifijlt|·’]/, 0.31],
+  [/[()r-]/, 0.4],
   [/[%@MWmw]/, 0.98],
   [/[A-Z&]/, 0.76],
-  [/[!-~]/, 0.59],
+  [/[!-~¥]/, 0.58],
   [/[\p{M}\u200d]/u, 0],
   [/[\u{1f000}-\u{1faff}\u2600-\u27bf]/u, 1.4],
   [/\t/, 2.6],

@@ -1,4 +1,11 @@
-import { PDFRawStream, typedArrayFor, type PDFContext, type PDFObject, type PDFRef } from '@cantoo/pdf-lib';
+import {
+  PDFRawStream,
+  PDFStream,
+  typedArrayFor,
+  type PDFContext,
+  type PDFObject,
+  type PDFRef,
+} from '@cantoo/pdf-lib';
 
 // The comment of four bytes above 127 marks the file as binary.
 const HEADER = '%PDF-1.7\n%\x81\x81\x81\x81\n';
@@ -52,10 +59,10 @@ export class PdfFileWriter {
 
   private writeObject(ref: PDFRef, object: PDFObject): void {
     this.offsetsByObjectNumber.set(ref.objectNumber, this.sizeBytes);
-    if (object instanceof PDFRawStream) {
+    if (object instanceof PDFStream) {
       object.updateDict();
       this.append(typedArrayFor(`${ref.objectNumber} 0 obj\n${object.dict.toString()}\nstream\n`));
-      this.append(object.contents);
+      this.append(object.getContents());
       this.append(typedArrayFor('\nendstream\nendobj\n'));
     } else {
       this.append(typedArrayFor(`${ref.objectNumber} 0 obj\n${object.toString()}\nendobj\n`));
