@@ -1,0 +1,44 @@
+import type { RecordWithPhotos } from '@/domain/condition-record';
+import type { Photo } from '@/domain/photo';
+
+import { addLink, addRecord, addResidence } from './builders';
+import { createTestServices, type TestServices } from './test-services';
+
+export type Tenancy = TestServices &
+  ReturnType<typeof addResidence> & {
+    moveInRecord: RecordWithPhotos;
+    moveInPhoto: Photo;
+    retakeRecord: RecordWithPhotos;
+    retakePhoto: Photo;
+    chargeRecord: RecordWithPhotos;
+  };
+
+export function getFirstPhoto({ id, photos: [photo] }: RecordWithPhotos): Photo {
+  if (photo === undefined) throw new Error(`Record ${id} has no photo`);
+  return photo;
+}
+
+/** A phone with one kitchen scratch at all three time points: 3 linked records and 2 photos. */
+export async function createTenancy(): Promise<Tenancy> {
+  const phone = await createTestServices();
+  const { services } = phone;
+  const { residence, rooms } = addResidence(services);
+  const moveInRecord = addRecord(services, rooms.kitchen, { symptom: 'scratch', memo: '床のキズ' });
+  const moveInPhoto = getFirstPhoto(moveInRecord);
+  const retakeRecord = addRecord(services, rooms.kitchen, {
+    timePoint: 'preMoveOut',
+    photos: [{ referencePhotoId: moveInPhoto.id }],
+  });
+  const chargeRecord = addRecord(services, rooms.kitchen, {
+    timePoint: 'postBilling',
+    claimItemName: 'フローリング補修',
+    claimAmountYen: 18_000,
+    photos: [],
+  });
+  addLink(services, retakeRecord, moveInRecord);
+  addLink(services, chargeRecord, retakeRecord);
+  // The builders' timestamps can run a few milliseconds ahead of the clock.
+  phone.device.system.advanceTime(1000);
+  const retakePhoto = getFirstPhoto(retakeRecord);
+  return { ...phone, residence, rooms, moveInRecord, moveInPhoto, retakeRecord, retakePhoto, chargeRecord };
+}
