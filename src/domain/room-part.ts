@@ -60,3 +60,17 @@ const PARTS_BY_ROOM_KIND: Record<RoomKind, readonly RoomPart[]> = {
 export function getRoomParts(roomKind: RoomKind): readonly RoomPart[] {
   return PARTS_BY_ROOM_KIND[roomKind];
 }
+
+/** The parts that a Whole-home record, such as a charge for all the wallpaper, can name. */
+export const WHOLE_HOME_PARTS: readonly RoomPart[] = [
+  'floor',
+  'wall',
+  'ceiling',
+  'door',
+  'window',
+  'lighting',
+  'lock',
+  'airConditioner',
+  'waterHeater',
+  'other',
+];

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { MarkerOverlay } from '@/components/marker-overlay';
@@ -20,6 +20,8 @@ type PhotoImageProps = {
   shouldShowMarkers?: boolean;
   /** For tiles under about 80 pt: an unreadable photo shows only its icon. */
   isCompact?: boolean;
+  /** Drawn over the image or the unreadable tile, for a control that differs between the two. */
+  renderControl?(isUnreadable: boolean): ReactNode;
   /** Gives the size and the corner radius. */
   style?: StyleProp<ViewStyle>;
 };
@@ -40,10 +42,18 @@ function PhotoLayers({
   contentFit,
   shouldShowMarkers = true,
   isCompact,
+  renderControl,
 }: PhotoImageProps & { contentFit: ContentFit }): ReactElement | null {
   const source = usePhotoSource(photo.fileUri, resolution);
   if (source.status === 'loading') return null;
-  if (source.status === 'unreadable') return <UnreadablePhoto isCompact={isCompact} />;
+  if (source.status === 'unreadable') {
+    return (
+      <>
+        <UnreadablePhoto isCompact={isCompact} />
+        {renderControl?.(true)}
+      </>
+    );
+  }
   return (
     <>
       <Image
@@ -62,6 +72,7 @@ function PhotoLayers({
       {shouldShowMarkers && photo.markers.length > 0 && (
         <MarkerOverlay markers={photo.markers} imageSize={photo} contentFit={contentFit} />
       )}
+      {renderControl?.(false)}
     </>
   );
 }
