@@ -7,7 +7,7 @@ export type ArchiveTaskOptions = {
   signal: AbortSignal;
 };
 
-/** Streaming ZIP. URIs must be ASCII with nothing percent-encoded below the app's directories. Methods reject on failure. */
+/** Streaming ZIP. Keep file names ASCII: the native library's handling of others is unverified. Methods reject on failure. */
 export type Archiver = {
   /** Stores the files uncompressed under their base names. One missing file fails the call. `targetUri` must be new. */
   createArchive(fileUris: string[], targetUri: string, options: ArchiveTaskOptions): Promise<void>;

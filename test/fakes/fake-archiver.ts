@@ -38,16 +38,16 @@ export function createFakeArchiver(fileStorage: FakeFileStorage): FakeArchiver {
       if (fileStorage.exists(targetUri))
         throw new Error(`targetUri ${targetUri} exists; Android would append`);
       // The native module creates the target first, so a failure leaves a partial file.
-      fileStorage.appendBytes(getNativeUri(targetUri), new Uint8Array());
+      fileStorage.appendBytes(targetUri, new Uint8Array());
       const files: Record<string, Uint8Array> = {};
       await processEntries(fileUris, options, (uri) => {
-        files[getFileName(uri)] = fileStorage.readFile(getNativeUri(uri));
+        files[getFileName(uri)] = fileStorage.readFile(uri);
       });
-      fileStorage.appendBytes(getNativeUri(targetUri), zipSync(files, { level: 0 }));
+      fileStorage.appendBytes(targetUri, zipSync(files, { level: 0 }));
     },
     async listEntries(archiveUri) {
       const entries: ArchiveEntry[] = [];
-      unzipSync(fileStorage.readFile(getNativeUri(archiveUri)), {
+      unzipSync(fileStorage.readFile(archiveUri), {
         filter({ name, originalSize }) {
           entries.push({ path: name, sizeBytes: originalSize, isDirectory: name.endsWith('/') });
           return false;
@@ -56,14 +56,15 @@ export function createFakeArchiver(fileStorage: FakeFileStorage): FakeArchiver {
       return entries;
     },
     async extractEntries(archiveUri, entryPaths, targetDirectoryUri, options) {
+      if (entryPaths.length === 0) return;
       const selectedPaths = new Set(entryPaths);
-      const files = unzipSync(fileStorage.readFile(getNativeUri(archiveUri)), {
+      const files = unzipSync(fileStorage.readFile(archiveUri), {
         filter: ({ name }) => selectedPaths.has(name) && !name.endsWith('/'),
       });
       if (Object.keys(files).length === 0) {
         throw createZipError('ERR_INVALID_ARGS', 'None of the requested entries were found in the archive');
       }
-      const directoryPath = convertUriToPath(getNativeUri(targetDirectoryUri));
+      const directoryPath = convertUriToPath(targetDirectoryUri);
       await processEntries(Object.entries(files), options, ([entryPath, bytes]) => {
         const uri = convertPathToUri(`${directoryPath}/${entryPath}`);
         if (!convertUriToPath(uri).startsWith(`${directoryPath}/`)) {
@@ -74,11 +75,6 @@ export function createFakeArchiver(fileStorage: FakeFileStorage): FakeArchiver {
     },
   };
   return archiver;
-}
-
-/** The library strips `file://` without percent-decoding, so an encoded URI names another file. */
-function getNativeUri(uri: string): string {
-  return convertPathToUri(uri.slice('file://'.length));
 }
 
 function createZipError(code: string, message: string): Error {
