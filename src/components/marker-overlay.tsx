@@ -39,33 +39,39 @@ function MarkerRing({
   marker: PhotoMarker;
   imageRectangle: Rectangle;
 }): ReactElement {
-  const colors = useColors();
   const { cx, cy, r } = getMarkerCircle(marker, imageRectangle);
-  const strokeWidth = imageRectangle.width > THUMBNAIL_MAX_WIDTH ? 3 : 2;
   const bounds = {
     left: imageRectangle.x + cx - r,
     top: imageRectangle.y + cy - r,
     width: 2 * r,
     height: 2 * r,
-    borderRadius: r,
   };
   return (
     <View testID="marker" style={[styles.ring, bounds]}>
+      <MarkerStroke strokeWidth={imageRectangle.width > THUMBNAIL_MAX_WIDTH ? 3 : 2} />
+    </View>
+  );
+}
+
+/** Draws the circle of a marker, with its outline, inside a square parent. */
+export function MarkerStroke({ strokeWidth }: { strokeWidth: number }): ReactElement {
+  const colors = useColors();
+  return (
+    <>
       <View
         style={[
-          StyleSheet.absoluteFill,
-          { borderRadius: r, borderWidth: strokeWidth + 2 * OUTLINE_WIDTH, borderColor: colors.onPhoto },
+          styles.outline,
+          { borderWidth: strokeWidth + 2 * OUTLINE_WIDTH, borderColor: colors.onPhoto },
         ]}
       />
-      <View
-        style={[styles.stroke, { borderRadius: r, borderWidth: strokeWidth, borderColor: colors.marker }]}
-      />
-    </View>
+      <View style={[styles.stroke, { borderWidth: strokeWidth, borderColor: colors.marker }]} />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
   ring: { position: 'absolute' },
-  stroke: { position: 'absolute', inset: OUTLINE_WIDTH },
+  outline: { position: 'absolute', inset: 0, borderRadius: '50%' },
+  stroke: { position: 'absolute', inset: OUTLINE_WIDTH, borderRadius: '50%' },
 });

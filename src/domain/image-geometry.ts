@@ -15,6 +15,7 @@ export function fitImageInFrame(imageSize: Size, frameSize: Size, contentFit: Co
 
 /** Converts a marker to the units of `imageSize`, with the origin at the image's top left corner. */
 export function getMarkerCircle(marker: PhotoMarker, imageSize: Size): { cx: number; cy: number; r: number } {
+  'worklet';
   return {
     cx: marker.x * imageSize.width,
     cy: marker.y * imageSize.height,

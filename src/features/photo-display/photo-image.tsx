@@ -22,6 +22,8 @@ type PhotoImageProps = {
   isCompact?: boolean;
   /** Drawn over the image or the unreadable tile, for a control that differs between the two. */
   renderControl?(isUnreadable: boolean): ReactNode;
+  /** Called when the file turns out to be missing or undecodable. */
+  onUnreadable?(): void;
   /** Gives the size and the corner radius. */
   style?: StyleProp<ViewStyle>;
 };
@@ -45,6 +47,11 @@ function PhotoLayers({
   renderControl,
 }: PhotoImageProps & { contentFit: ContentFit }): ReactElement | null {
   const source = usePhotoSource(photo.fileUri, resolution);
+  const reportUnreadable = useEffectEvent(() => onUnreadable?.());
+  useEffect(() => {
+    if (source.status === 'unreadable') reportUnreadable();
+  }, [source.status]);
+
   if (source.status === 'loading') return null;
   if (source.status === 'unreadable') {
     return (
