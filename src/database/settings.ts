@@ -11,6 +11,8 @@ type SettingValues = {
   backupHistory: Record<string, BackupHistory>;
   language: Language;
   activeResidenceId: string;
+  /** The residences whose Board no longer mentions sending the report. */
+  reportHintDismissedResidenceIds: string[];
   /** The draft that receives the system picker's selection if Android destroys the activity meanwhile. */
   pickerRequest: { draftKey: string; selectionLimit: number };
 };

@@ -1,3 +1,71 @@
 import { defineStrings } from '../define-strings';
 
-export const boardStrings = defineStrings({ en: {}, ja: {} });
+export const boardStrings = defineStrings({
+  en: {
+    switchResidence: '{{name}}, switch residence',
+    addRecord: 'Add a record',
+    addRecordTo: 'Add a record to {{room}}',
+    coverage: 'Coverage {{percent}}%',
+    recordedRooms_one: '{{recordedCount}} of {{count}} room recorded',
+    recordedRooms_other: '{{recordedCount}} of {{count}} rooms recorded',
+    hint: {
+      firstRecord: 'Tap + to add your first record',
+      remainingRooms: 'Still to go: {{rooms}}',
+      manyRemainingRooms: 'Still to go: {{rooms}} and {{moreCount}} more',
+      complete: 'Every room has a record',
+      retakesLeft_one: '{{count}} move-in photo left to retake',
+      retakesLeft_other: '{{count}} move-in photos left to retake',
+      retakesSkipped_one: '{{count}} move-in photo skipped',
+      retakesSkipped_other: '{{count}} move-in photos skipped',
+      noBill: 'When a bill arrives, note each line and link it to your photos.',
+    },
+    action: {
+      startCapture: 'Photograph every room',
+      startRetake: 'Retake move-in photos',
+      continue: 'Continue with {{room}}',
+      addPhotos: 'Take more photos',
+      enterBill: 'Enter a bill',
+      importPhotos: 'Import photos from the library',
+    },
+    reportHint: {
+      title: 'Share your move-in record',
+      message: 'You can send these records to your landlord or property manager as a PDF.',
+      action: 'See the PDF report',
+    },
+    recordedAt: 'records at {{timePoints}}',
+    setMoveInDate: 'Set the move-in date',
+    setMoveInDateHint: 'Helps spot photos filed under the wrong time point',
+  },
+  ja: {
+    switchResidence: '{{name}}、住まいを切り替える',
+    addRecord: '記録を追加',
+    addRecordTo: '{{room}}に記録を追加',
+    coverage: '記録率 {{percent}}%',
+    recordedRooms_other: '{{count}}部屋中 {{recordedCount}}部屋を記録',
+    hint: {
+      firstRecord: '＋をタップして最初の記録を追加',
+      remainingRooms: '残りは {{rooms}}',
+      manyRemainingRooms: '残りは {{rooms}} ほか{{moreCount}}部屋',
+      complete: 'すべての部屋に記録があります',
+      retakesLeft_other: '同じ構図で撮る写真が あと{{count}}枚',
+      retakesSkipped_other: 'スキップした写真が{{count}}枚あります',
+      noBill: '請求書が届いたら、項目ごとにメモして写真と関連づけられます。',
+    },
+    action: {
+      startCapture: 'すべての部屋を撮影',
+      startRetake: '入居時と同じ構図で撮る',
+      continue: '{{room}}から撮影を続ける',
+      addPhotos: '写真を追加で撮る',
+      enterBill: '請求書を入力',
+      importPhotos: '写真をまとめて取り込む',
+    },
+    reportHint: {
+      title: '入居時の記録を共有',
+      message: 'PDFにして貸主や管理会社へ送ることもできます。',
+      action: 'PDF出力を見る',
+    },
+    recordedAt: '{{timePoints}}の記録あり',
+    setMoveInDate: '入居日を設定',
+    setMoveInDateHint: '時点に合わない写真をお知らせします',
+  },
+});

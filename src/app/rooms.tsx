@@ -1,0 +1,1 @@
+export { RoomManagementScreen as default } from '@/features/room-management/room-management-screen';
