@@ -1,4 +1,4 @@
-import { count, eq, sql } from 'drizzle-orm';
+import { count, eq, sql, type SQL } from 'drizzle-orm';
 
 import type { TimePoint } from '@/domain/time-point';
 import type { Database } from '@/services/database-driver';
@@ -15,6 +15,10 @@ export type RecordCount = {
 
 /** Returns one row per time point and room that has records. Reads only the `records_by_location` index. */
 export function listRecordCounts(database: Database, residenceId: string): RecordCount[] {
+  return listRecordCountsWhere(database, eq(records.residenceId, residenceId));
+}
+
+export function listRecordCountsWhere(database: Database, condition: SQL | undefined): RecordCount[] {
   return database
     .select({
       timePoint: records.timePoint,
@@ -23,7 +27,7 @@ export function listRecordCounts(database: Database, residenceId: string): Recor
       claimTotalYen: sql<number | null>`sum(${records.claimAmountYen})`,
     })
     .from(records)
-    .where(eq(records.residenceId, residenceId))
+    .where(condition)
     .groupBy(records.timePoint, records.roomId)
     .all();
 }
