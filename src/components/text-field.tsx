@@ -17,6 +17,8 @@ type TextFieldProps = Omit<TextInputProps, 'maxLength' | 'value'> & {
   /** Shows a counter. Longer text can still be typed. */
   lengthLimit?: number;
   errorMessage?: string | null;
+  /** A pill as tall as an icon button, for a header. */
+  isCompact?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
@@ -27,6 +29,7 @@ export function TextField({
   labelPosition = 'above',
   lengthLimit,
   errorMessage,
+  isCompact = false,
   leading,
   trailing,
   onFocus,
@@ -51,6 +54,7 @@ export function TextField({
         style={[
           styles.box,
           isMultiline ? styles.multilineBox : styles.singleLineBox,
+          isCompact && styles.compactBox,
           { backgroundColor: colors.surface, borderColor: errorMessage ? colors.danger : focusColor },
         ]}
       >
@@ -77,6 +81,7 @@ export function TextField({
           style={[
             styles.input,
             isMultiline ? styles.multilineInput : styles.singleLineInput,
+            isCompact && styles.compactInput,
             labelPosition === 'inside' && styles.trailingInput,
             { color: colors.text },
             style,
@@ -112,6 +117,7 @@ const styles = StyleSheet.create({
   labelInside: { maxWidth: '50%' },
   box: { paddingHorizontal: spacing.md, borderWidth: 2, borderRadius: radius.button },
   singleLineBox: { minHeight: sizes.button, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  compactBox: { minHeight: sizes.touchTarget, borderRadius: radius.round },
   multilineBox: { paddingBottom: spacing.sm },
   // The box draws the focus ring.
   input: {
@@ -122,6 +128,7 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
   },
   singleLineInput: { flex: 1, minWidth: 0 },
+  compactInput: { paddingVertical: spacing.sm },
   multilineInput: { minHeight: 88, maxHeight: 220, textAlignVertical: 'top' },
   trailingInput: { textAlign: 'right', fontWeight: '600', fontVariant: ['tabular-nums'] },
   counter: { textAlign: 'right' },
