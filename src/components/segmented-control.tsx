@@ -28,7 +28,7 @@ type SegmentedControlProps<Value> = {
   /** Null selects no segment. */
   value: Value | null;
   /** Also called when the selected segment is pressed. */
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   style?: StyleProp<ViewStyle>;
 };
 
