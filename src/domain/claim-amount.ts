@@ -6,6 +6,10 @@ export type ClaimAmountError = { type: 'negative' | 'decimal' | 'tooLarge' | 'se
 
 // A Japanese keyboard can produce a backslash for the yen sign and a long vowel mark for the minus sign.
 const CURRENCY_AFFIXES = /^[¥\\]\s*|\s*(円|yen)$/gi;
+// A printed total often ends in a dash, as in ¥12,000-.
+const CLOSING_DASH = /(^[¥\\].*\d)-$/;
+// NFKC turns superscripts, circled digits and fractions into digits, which would give another number.
+const NON_DECIMAL_NUMERAL = /\p{No}/u;
 // Japanese bills print a negative amount with a triangle.
 const NEGATIVE_AMOUNT = /^[-−‐–—ー▲△]\s*[¥\\]?\s*\d/;
 const DECIMAL_AMOUNT = /^[\d,]*[.。]\d+$/;
@@ -17,7 +21,9 @@ export function parseClaimAmount(text: string): Result<number | null, ClaimAmoun
   const normalizedText = text.normalize('NFKC').trim();
   if (normalizedText === '') return ok(null);
 
-  const numberText = normalizedText.replace(CURRENCY_AFFIXES, '');
+  if (NON_DECIMAL_NUMERAL.test(text)) return err({ type: 'notDigits' });
+
+  const numberText = normalizedText.replace(CLOSING_DASH, '$1').replace(CURRENCY_AFFIXES, '');
   if (NEGATIVE_AMOUNT.test(numberText)) return err({ type: 'negative' });
   if (DECIMAL_AMOUNT.test(numberText)) return err({ type: 'decimal' });
   if (!DIGITS_AND_SEPARATORS.test(numberText)) return err({ type: 'notDigits' });

@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
+import { navigateBack } from '@/components/navigate-back';
 import { Screen } from '@/components/screen';
 import { ScreenBody } from '@/components/screen-body';
 
@@ -35,9 +35,7 @@ function ScreenError({ onRetry }: { onRetry(): void }): ReactElement {
           message={t('common.screenError.message')}
         >
           <Button label={t('common.retry')} onPress={onRetry} />
-          {router.canGoBack() && (
-            <Button label={t('common.back')} variant="plain" onPress={() => router.back()} />
-          )}
+          <Button label={t('common.back')} variant="plain" onPress={navigateBack} />
         </EmptyState>
       </ScreenBody>
     </Screen>
