@@ -87,7 +87,7 @@ async function writeReport(
       services,
       session,
       merger,
-      onBatchMerged: reportProgress,
+      onPagesPrinted: reportProgress,
     });
     const { pageCount, sizeBytes } = await session.runStep(merger.finish);
     return { uri: output.uri, fileName, sizeBytes, pageCount, unreadablePhotoCount };

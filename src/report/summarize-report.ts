@@ -9,8 +9,9 @@ export const MAX_REPORT_PHOTO_COUNT = 1000;
 export const EMAIL_LIMIT_BYTES = 18_000_000;
 
 // Measured on reports that Chromium printed: fonts, text and page objects.
-const BASE_SIZE_BYTES = 250_000;
+const BASE_SIZE_BYTES = 500_000;
 const SIZE_BYTES_PER_RECORD = 2_000;
+const SIZE_BYTES_PER_PHOTO = 3_000;
 const TYPICAL_PREVIEW_SIZE_BYTES = 100_000;
 
 export type ReportSummary = {
@@ -38,7 +39,8 @@ export function summarizeReport(
     return { ...counts, status, expectedSizeBytes: null, unreadablePhotoCount: 0 };
   }
 
-  let expectedSizeBytes = BASE_SIZE_BYTES + counts.recordCount * SIZE_BYTES_PER_RECORD;
+  let expectedSizeBytes =
+    BASE_SIZE_BYTES + counts.recordCount * SIZE_BYTES_PER_RECORD + counts.photoCount * SIZE_BYTES_PER_PHOTO;
   let unreadablePhotoCount = 0;
   const countedUris = new Set<string>();
   for (const { fileUri, ...record } of listPhotoFilesInScope(database, scope)) {

@@ -27,11 +27,13 @@ function renderSpacedFont(style: TextStyle): string {
 }
 
 // WebKit splits images inside grids and flex containers, so photo rows are inline blocks.
+// Chromium needs 58 MB for each Noto CJK file that it embeds, so bold is synthesized from the regular weight.
 const STYLE_SHEET = `
 @page { margin: ${PAGE_MARGIN_PT}pt; }
+@font-face { font-family: 'Noto Regular Only'; src: local('NotoSansCJKjp-Regular'); }
 * { box-sizing: border-box; margin: 0; padding: 0; }
 body {
-  font-family: -apple-system, Roboto, Arial, 'Hiragino Sans', 'Noto Sans CJK JP', sans-serif;
+  font-family: -apple-system, Roboto, Arial, 'Hiragino Sans', 'Noto Regular Only', sans-serif;
   ${renderFont(TEXT_STYLES.memo)} color: ${COLORS.text}; overflow-wrap: anywhere; word-wrap: break-word;
   -webkit-print-color-adjust: exact; -webkit-text-size-adjust: none;
 }
