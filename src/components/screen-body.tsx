@@ -13,18 +13,26 @@ type ScreenBodyProps = {
   children: ReactNode;
   footer?: ReactNode;
   contentStyle?: StyleProp<ViewStyle>;
+  /** Additional height to keep visible under the focused field, for the controls that follow it. */
+  extraFocusMargin?: number;
   ref?: Ref<KeyboardAwareScrollViewRef>;
 };
 
 /** Scrolling content that keeps the focused field clear of the keyboard and the footer. */
-export function ScreenBody({ children, footer, contentStyle, ref }: ScreenBodyProps): ReactElement {
+export function ScreenBody({
+  children,
+  footer,
+  contentStyle,
+  extraFocusMargin = 0,
+  ref,
+}: ScreenBodyProps): ReactElement {
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <>
       <KeyboardAwareScrollView
         ref={ref}
-        bottomOffset={(footer ? footerHeight : 0) + FOCUSED_FIELD_MARGIN}
+        bottomOffset={(footer ? footerHeight : 0) + FOCUSED_FIELD_MARGIN + extraFocusMargin}
         keyboardShouldPersistTaps="handled"
         style={styles.scrollView}
         contentContainerStyle={[
