@@ -27,15 +27,14 @@ export type BillLine = z.infer<typeof billLineSchema>;
 const billFormSchema = z.object({ billedOn: z.iso.date().nullable(), lines: z.array(billLineSchema) });
 export type BillForm = z.infer<typeof billFormSchema>;
 
-export const EMPTY_BILL_FORM: BillForm = { billedOn: null, lines: [] };
-
 export type ParsedBillLine = ParsedRecordTexts &
   Pick<BillLine, 'id' | 'roomId' | 'roomPart' | 'earlierRecordIds'>;
 
-export type BillFormError = { type: 'noContent' } | { type: 'invalidLine'; lineId: string };
+export type BillFormError = { type: 'noContent' } | { type: 'invalidLine'; line: BillLine };
 
-export function parseBillDraft(content: unknown): BillForm | null {
-  return billFormSchema.safeParse(content).data ?? null;
+/** Returns an empty form when `content` is missing or invalid. */
+export function parseBillDraft(content: unknown): BillForm {
+  return billFormSchema.safeParse(content).data ?? { billedOn: null, lines: [] };
 }
 
 export function createBillLine(id: string, fields: Partial<BillLine> = {}): BillLine {
@@ -83,9 +82,7 @@ export function parseBillLines(form: BillForm, pageCount: number): Result<Parsed
   const lines = listFilledLines(form);
   if (lines.length === 0) return pageCount > 0 ? ok([]) : err({ type: 'noContent' });
   return Result.combine(
-    lines.map((line) =>
-      parseBillLine(line).mapErr((): BillFormError => ({ type: 'invalidLine', lineId: line.id })),
-    ),
+    lines.map((line) => parseBillLine(line).mapErr((): BillFormError => ({ type: 'invalidLine', line }))),
   );
 }
 

@@ -11,6 +11,10 @@ export function getRecordDraftKey(target: RecordEditorTarget): string {
   return ['new-record', residenceId, roomId, timePoint, target.earlierRecordId].join(':');
 }
 
+export function getImportDraftKey(residenceId: string): string {
+  return `photo-import:${residenceId}`;
+}
+
 export function getBillDraftKey(residenceId: string): string {
   return `bill:${residenceId}`;
 }

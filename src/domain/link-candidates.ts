@@ -1,7 +1,7 @@
 import type { ConditionRecord, RecordLocation } from './condition-record';
 import { canLinkRecords } from './record-link';
 import type { RoomPart } from './room-part';
-import { TIME_POINTS } from './time-point';
+import { TIME_POINTS, type TimePoint } from './time-point';
 
 /**
  * Returns the records that a record at `location` can link to: those of `roomPart` first, then those with a symptom.
@@ -21,6 +21,16 @@ export function rankLinkCandidates<Candidate extends ConditionRecord>(
         Number(second.symptom !== null) - Number(first.symptom !== null) ||
         TIME_POINTS.indexOf(second.timePoint) - TIME_POINTS.indexOf(first.timePoint),
     );
+}
+
+/** Returns the candidates that saving would link. Of several, none is known to be the same spot before move-out. */
+export function selectLinkedRecords<Candidate extends ConditionRecord>(
+  candidates: readonly Candidate[],
+  earlierRecordIds: readonly string[],
+  timePoint: TimePoint,
+): Candidate[] {
+  const linkedRecords = candidates.filter(({ id }) => earlierRecordIds.includes(id));
+  return timePoint === 'preMoveOut' && linkedRecords.length > 1 ? [] : linkedRecords;
 }
 
 export function toggleLink(earlierRecordIds: readonly string[], recordId: string): string[] {

@@ -42,15 +42,15 @@ export function toRecordForm(record: RecordFields, earlierRecordIds: readonly st
   };
 }
 
-export function findContentError(form: RecordForm, photoCount: number): RecordContentError | null {
+export function findContentError(photoCount: number, isDescribed: boolean): RecordContentError | null {
   if (photoCount > MAX_PHOTOS_PER_RECORD) {
     return { type: 'tooManyPhotos', excessCount: photoCount - MAX_PHOTOS_PER_RECORD };
   }
-  return photoCount === 0 && !hasDescription(form) ? { type: 'noContent' } : null;
+  return photoCount === 0 && !isDescribed ? { type: 'noContent' } : null;
 }
 
 export function parseRecordForm(form: RecordForm, photoCount: number): Result<RecordFields, RecordFormError> {
-  const contentError = findContentError(form, photoCount);
+  const contentError = findContentError(photoCount, hasDescription(form));
   if (contentError !== null) return err(contentError);
 
   const { roomId, timePoint, roomPart, symptom, severity } = form;

@@ -11,7 +11,7 @@ import { getBillDraftKey } from '@/domain/draft-key';
 import { loadDraftPhotos } from '@/features/drafts/draft-storage';
 import type { PhotoServices } from '@/photos/photo-services';
 
-export type SaveBillError = BillFormError | { type: 'capturesPending' } | DatabaseError;
+export type SaveBillError = BillFormError | { type: 'photosInProgress' } | DatabaseError;
 
 /** Creates one After-billing record for the pages and one for each line, and deletes the draft, in one transaction. */
 export function saveBill(
@@ -32,7 +32,7 @@ export function saveBill(
 
   return runInTransaction(services, (transaction): Result<void, SaveBillError> => {
     const { photos: pages, pendingCaptureCount } = loadDraftPhotos(transaction, draftKey);
-    if (pendingCaptureCount > 0) return err({ type: 'capturesPending' });
+    if (pendingCaptureCount > 0) return err({ type: 'photosInProgress' });
 
     const roomIds = listRooms(transaction, residenceId).map((room) => room.id);
     return parseBillLines(replaceDeletedRooms(form, roomIds), pages.length).map((lines) => {

@@ -43,6 +43,10 @@ export function loadDraftPhotos(database: Database, draftKey: string): DraftPhot
   };
 }
 
+export function countDraftPhotos({ photos, pendingCaptureCount }: DraftPhotos): number {
+  return photos.length + pendingCaptureCount;
+}
+
 /** A camera photo exists nowhere but in the app. */
 export function countCameraPhotos({ photos, pendingCaptureCount }: DraftPhotos): number {
   return photos.filter((photo) => photo.captureSource === 'camera').length + pendingCaptureCount;

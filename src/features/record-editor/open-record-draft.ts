@@ -11,7 +11,7 @@ import {
   rebaseRecordDraft,
   type RecordDraft,
 } from '@/domain/record-draft';
-import { loadDraftPhotos } from '@/features/drafts/draft-storage';
+import { countDraftPhotos, loadDraftPhotos } from '@/features/drafts/draft-storage';
 import type { Database } from '@/services/database-driver';
 import type { Services } from '@/services/services';
 
@@ -54,8 +54,8 @@ export function refreshRecordDraft(database: Database, draft: RecordDraft): Reco
 function getChangedDraft(database: Database, draftKey: string): RecordDraft | null {
   const draft = parseRecordDraft(getDraft(database, draftKey)?.content);
   if (draft === null) return null;
-  const { photos, pendingCaptureCount } = loadDraftPhotos(database, draftKey);
-  return hasFormChanges(draft.baseForm, draft.form) || photos.length + pendingCaptureCount > 0 ? draft : null;
+  const photoCount = countDraftPhotos(loadDraftPhotos(database, draftKey));
+  return hasFormChanges(draft.baseForm, draft.form) || photoCount > 0 ? draft : null;
 }
 
 function createUnchangedDraft(

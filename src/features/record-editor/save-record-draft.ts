@@ -16,7 +16,7 @@ import type { Database } from '@/services/database-driver';
 
 import { refreshRecordDraft } from './open-record-draft';
 
-type RejectionError = RecordFormError | { type: 'capturesPending' };
+type RejectionError = RecordFormError | { type: 'photosInProgress' };
 
 export type SaveRecordError = RejectionError | DatabaseError;
 
@@ -39,7 +39,7 @@ function applyRecordDraft(
 ): Result<void, RejectionError> {
   const draftKey = getRecordDraftKey(draft.target);
   const { photos: addedPhotos, pendingCaptureCount } = loadDraftPhotos(transaction, draftKey);
-  if (pendingCaptureCount > 0) return err({ type: 'capturesPending' });
+  if (pendingCaptureCount > 0) return err({ type: 'photosInProgress' });
 
   const { recordId, residenceId, form } = refreshRecordDraft(transaction, draft);
   const savedRecord = getRecord(transaction, recordId);

@@ -1,0 +1,1 @@
+export { BillEntryScreen as default } from '@/features/bill-entry/bill-entry-screen';

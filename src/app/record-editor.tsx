@@ -1,0 +1,1 @@
+export { RecordEditorScreen as default } from '@/features/record-editor/record-editor-screen';

@@ -1,0 +1,18 @@
+import { listRecordCounts } from '@/database/record-counts';
+import { listRooms } from '@/database/rooms';
+import { sumClaimAmounts } from '@/domain/claim-amount';
+import type { Room } from '@/domain/room';
+import type { Database } from '@/services/database-driver';
+
+type BillEntryData = {
+  rooms: Room[];
+  /** The total of the After-billing records that are already saved. */
+  earlierTotalYen: number | null;
+};
+
+export function loadBillEntry(database: Database, residenceId: string): BillEntryData {
+  const amountsYen = listRecordCounts(database, residenceId)
+    .filter(({ timePoint }) => timePoint === 'postBilling')
+    .map(({ claimTotalYen }) => claimTotalYen);
+  return { rooms: listRooms(database, residenceId), earlierTotalYen: sumClaimAmounts(amountsYen) };
+}
