@@ -1,7 +1,7 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useCallback, useState } from 'react';
 
+import { useAndroidBackHandler } from '@/components/use-android-back-handler';
 import { useServices } from '@/services/services-context';
 
 const NO_IDS: ReadonlySet<string> = new Set();
@@ -24,15 +24,7 @@ export function useRecordSelection(): RecordSelection {
   const isActive = selectedIds !== null;
 
   useFocusEffect(useCallback(() => () => setSelectedIds(null), []));
-
-  useEffect(() => {
-    if (!isActive || Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setSelectedIds(null);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isActive]);
+  useAndroidBackHandler(isActive, () => setSelectedIds(null));
 
   function toggleRecord(recordId: string): void {
     haptics.playHaptic('selection');

@@ -1,3 +1,41 @@
 import { defineStrings } from '../define-strings';
 
-export const roomStrings = defineStrings({ en: {}, ja: {} });
+export const roomStrings = defineStrings({
+  en: {
+    menu: 'More actions',
+    addRecord: 'Add record',
+    photographRoom: 'Photograph this room',
+    comparePhotos: 'Compare two photos',
+    compare: 'Compare',
+    retake: 'Retake',
+    addCharge: 'Add charge',
+    actionOnRecord: '{{action}}: {{title}}',
+    unlinked: 'Not linked to each other',
+    unlinkedHint: 'If two show the same spot, open the later one to link them.',
+    notLinked: 'not linked',
+    sharedCharge: 'For {{spotCount}} spots',
+    repeatedCharge: 'Same charge as above',
+    emptyTitle: 'No records here yet',
+    emptyMessage: 'Start with a photo of the whole room, then any scratches or stains.',
+    emptyWholeHomeMessage:
+      'Cleaning, key exchange, the photos of a bill and anything else that belongs to no single room go here.',
+  },
+  ja: {
+    menu: 'その他の操作',
+    addRecord: '記録を追加',
+    photographRoom: 'この部屋を撮影',
+    comparePhotos: '2枚の写真を比較',
+    compare: '比較',
+    retake: '同じ構図で撮る',
+    addCharge: '請求を追加',
+    actionOnRecord: '{{action}}：{{title}}',
+    unlinked: '関連付けのない記録',
+    unlinkedHint: '同じ箇所の記録は、あとの記録を開いて関連付けできます。',
+    notLinked: '関連付けなし',
+    sharedCharge: '{{spotCount}}か所分',
+    repeatedCharge: '上と同じ請求',
+    emptyTitle: 'まだ記録がありません',
+    emptyMessage: 'まず部屋全体を、次にキズや汚れを撮影しましょう。',
+    emptyWholeHomeMessage: 'クリーニングや鍵交換、精算書の写真など、部屋を特定しない記録をここに残せます。',
+  },
+});

@@ -1,0 +1,119 @@
+import { router } from 'expo-router';
+import type { ComponentProps, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { CheckCircle } from '@/components/check-circle';
+import { SeverityBars } from '@/components/severity-bars';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '@/components/theme';
+import { Touchable } from '@/components/touchable';
+import { getRecordDate, type RecordWithPhotos } from '@/domain/condition-record';
+import type { SharedCharge } from '@/domain/room-rows';
+import { routes } from '@/features/navigation/routes';
+import type { RecordSelection } from '@/features/record-selection/use-record-selection';
+import { formatDate, formatYen } from '@/i18n/formatters';
+import { getRecordTitle } from '@/i18n/labels';
+import { useLanguage } from '@/i18n/use-language';
+
+import { RecordTile } from './record-tile';
+
+type RecordCellProps = {
+  record: RecordWithPhotos;
+  selection: RecordSelection;
+  /** False when the title of the row already describes the record. */
+  shouldShowTitle: boolean;
+  /** Tells a screen reader what the separate cards show: the record has no link to those beside it. */
+  isUnlinked?: boolean;
+  sharedCharge?: SharedCharge;
+};
+
+/** Opens the record in the editor. In selection mode, and on a long press, it toggles the record instead. */
+export function RecordCell({
+  record,
+  selection,
+  shouldShowTitle,
+  isUnlinked = false,
+  sharedCharge,
+}: RecordCellProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const isSelected = selection.selectedIds.has(record.id);
+  const isRepeatedCharge = sharedCharge?.isFirstOccurrence === false;
+  const isCharge = record.timePoint === 'postBilling';
+  const isAmountOnTile = isCharge && record.photos.length === 0;
+
+  const title = getRecordTitle(t, record);
+  const date = formatDate(getRecordDate(record).date, language);
+  const amount = record.claimAmountYen === null || isRepeatedCharge ? null : formatYen(record.claimAmountYen);
+  const spotCountLabel = sharedCharge?.isFirstOccurrence
+    ? t('room.sharedCharge', { spotCount: sharedCharge.spotCount })
+    : null;
+  const labelParts = [
+    t(`terms.timePoint.${record.timePoint}`),
+    title,
+    record.severity && t('terms.severityValue', { severity: t(`terms.severity.${record.severity}`) }),
+    date,
+    record.photos.length > 0 && t('common.photoCount', { count: record.photos.length }),
+    amount,
+    spotCountLabel,
+    isRepeatedCharge && t('room.repeatedCharge'),
+    isUnlinked && t('room.notLinked'),
+  ];
+
+  return (
+    <Touchable
+      role={selection.isActive ? 'checkbox' : 'button'}
+      aria-label={labelParts.filter(Boolean).join(t('common.listSeparator'))}
+      aria-checked={selection.isActive ? isSelected : undefined}
+      onPress={() =>
+        selection.isActive ? selection.toggleRecord(record.id) : router.push(routes.editRecord(record.id))
+      }
+      onLongPress={() => selection.toggleRecord(record.id)}
+    >
+      <RecordTile record={record} isRepeatedCharge={isRepeatedCharge} />
+      {selection.isActive && (
+        <View style={styles.checkCircle}>
+          <CheckCircle isChecked={isSelected} />
+        </View>
+      )}
+      <View style={styles.captions}>
+        {shouldShowTitle && (
+          <View style={styles.titleRow}>
+            <Caption color="text" numberOfLines={2} style={styles.title}>
+              {title}
+            </Caption>
+            {record.severity && <SeverityBars severity={record.severity} />}
+          </View>
+        )}
+        {!(isCharge && shouldShowTitle) && <Caption>{date}</Caption>}
+        {amount !== null && !isAmountOnTile && (
+          <Caption color="postBilling" isNumeric>
+            {amount}
+          </Caption>
+        )}
+        {spotCountLabel !== null && <Caption color="postBilling">{spotCountLabel}</Caption>}
+      </View>
+    </Touchable>
+  );
+}
+
+function Caption({ style, ...textProps }: ComponentProps<typeof AppText>): ReactElement {
+  return (
+    <AppText
+      variant="chip"
+      color="textSecondary"
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      {...textProps}
+      style={[styles.caption, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  checkCircle: { position: 'absolute', top: spacing.xs, left: spacing.xs },
+  captions: { paddingTop: spacing.xs, paddingLeft: 2 },
+  caption: { fontWeight: '400' },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  title: { flexShrink: 1 },
+});

@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { Card } from '@/components/card';
+import { radius, sizes, spacing, useColors } from '@/components/theme';
+import type { RecordWithPhotos } from '@/domain/condition-record';
+import type { UnlinkedRow } from '@/domain/room-rows';
+import { TIME_POINTS } from '@/domain/time-point';
+import type { RecordSelection } from '@/features/record-selection/use-record-selection';
+
+import { COLUMN_INSET, columnStyles } from './column-styles';
+import { FollowUpButton } from './follow-up-button';
+import { RecordCell } from './record-cell';
+
+type UnlinkedCardsProps = { row: UnlinkedRow<RecordWithPhotos>; selection: RecordSelection };
+
+/** Records with no link, side by side. Each has a card of its own, because one shared card means a link. */
+export function UnlinkedCards({ row, selection }: UnlinkedCardsProps): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  return (
+    <View>
+      {row.isFirst && (
+        <View style={styles.heading}>
+          <AppText role="heading" variant="label">
+            {t('room.unlinked')}
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
+            {t('room.unlinkedHint')}
+          </AppText>
+        </View>
+      )}
+      <View style={[columnStyles.columns, styles.columns]}>
+        {TIME_POINTS.map((timePoint, columnIndex) => {
+          const record = row.records[timePoint];
+          const nextTimePoint = TIME_POINTS[columnIndex + 1];
+          return (
+            <View key={timePoint} testID={`unlinked-${timePoint}`} style={columnStyles.column}>
+              {record && (
+                <Card style={styles.card}>
+                  <RecordCell record={record} selection={selection} shouldShowTitle isUnlinked />
+                  {nextTimePoint && (
+                    <FollowUpButton
+                      earlierRecord={record}
+                      timePoint={nextTimePoint}
+                      isDisabled={selection.isActive}
+                      style={[styles.followUpButton, { backgroundColor: colors.background }]}
+                    />
+                  )}
+                </Card>
+              )}
+            </View>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    paddingHorizontal: COLUMN_INSET + spacing.xs,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
+  columns: { paddingHorizontal: COLUMN_INSET },
+  card: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: 6,
+    padding: spacing.xs,
+    borderRadius: radius.thumbnail + spacing.xs,
+  },
+  followUpButton: { minHeight: sizes.touchTarget, paddingVertical: 6, borderRadius: radius.thumbnail },
+});
