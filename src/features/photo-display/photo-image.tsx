@@ -45,6 +45,7 @@ function PhotoLayers({
   shouldShowMarkers = true,
   isCompact,
   renderControl,
+  onUnreadable,
 }: PhotoImageProps & { contentFit: ContentFit }): ReactElement | null {
   const source = usePhotoSource(photo.fileUri, resolution);
   const reportUnreadable = useEffectEvent(() => onUnreadable?.());
