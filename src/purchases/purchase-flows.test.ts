@@ -32,6 +32,12 @@ describe('purchasePdfExport', () => {
     },
   );
 
+  test('a second attempt during a pending payment stays pending', async () => {
+    store.mode = 'pending';
+    await purchasePdfExport(services);
+    expect(await purchasePdfExport(services)).toEqual(ok('pending'));
+  });
+
   test('does not finish a pending transaction', async () => {
     store.mode = 'pending';
     await purchasePdfExport(services);

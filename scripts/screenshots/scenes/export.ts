@@ -9,11 +9,11 @@ const UNLOCKED_URL = '/export?scenario=demo&storeMode=owned';
 const SLOW_STORE_TIMEOUT_MS = 30_000;
 const GENERATION_TIMEOUT_MS = 90_000;
 
-async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name }).first().click();
+async function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  await page.getByRole('button', { name }).click();
 }
 
-const startPurchase: Steps = (page, t) => pressButton(page, t('purchase.purchase'));
+const startPurchase: Steps = (page, t) => pressButton(page, new RegExp(`^${t('purchase.purchase')}`));
 
 const startGeneration: Steps = async (page, t) => {
   await page.getByRole('checkbox').first().waitFor();
@@ -42,6 +42,11 @@ export const scenes: Scene[] = [
     steps: (page, t) => pressButton(page, t('purchase.restore')),
   },
   { name: 'unlocked', url: UNLOCKED_URL },
+  {
+    name: 'language-sheet',
+    url: UNLOCKED_URL,
+    steps: (page, t) => pressButton(page, t('export.reportLanguage')),
+  },
   { name: 'unlocked-empty', url: '/export?scenario=fresh&storeMode=owned' },
   { name: 'unlocked-crowded', url: '/export?scenario=crowded&storeMode=owned' },
   { name: 'unreadable-photo', url: '/export?scenario=faulty&storeMode=owned' },
@@ -49,6 +54,25 @@ export const scenes: Scene[] = [
     name: 'nothing-selected',
     url: UNLOCKED_URL,
     steps: (page, t) => pressButton(page, t('export.deselectAll')),
+  },
+  {
+    name: 'over-email-limit',
+    url: UNLOCKED_URL,
+    steps: async (page) => {
+      await page.evaluate(() => {
+        window.fakeDevice.fileStorage.getSizeBytes = () => 3_000_000;
+      });
+      // A change of selection reloads the summary.
+      await page.getByRole('checkbox').first().click();
+    },
+  },
+  {
+    name: 'residence-sheet',
+    url: '/export?scenario=crowded&storeMode=owned',
+    steps: async (page) => {
+      await page.getByRole('checkbox').first().waitFor();
+      await pressButton(page, /2803/);
+    },
   },
   { name: 'generating', url: `${UNLOCKED_URL}&printerMode=hanging`, steps: startGeneration },
   {

@@ -2,11 +2,13 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { InlineMessage } from '@/components/inline-message';
 import { ProgressCard } from '@/components/progress-card';
+import { spacing, useColors, useIsLargeText } from '@/components/theme';
 import { useDatabaseQuery } from '@/features/data/use-database-query';
 import { formatFileSize, formatNumber } from '@/i18n/formatters';
 import { joinLabels } from '@/i18n/labels';
@@ -28,6 +30,8 @@ type ExportActionsProps = { selection: ReportSelection; hasRecords: boolean; rep
 /** The footer of the unlocked screen: what the PDF will hold, and the button that generates or shares it. */
 export function ExportActions({ selection, hasRecords, reportExport }: ExportActionsProps): ReactElement {
   const { t } = useTranslation();
+  const colors = useColors();
+  const isLargeText = useIsLargeText();
   const { progress, isSharing, errorType, lastReport, exportReport, shareFile, cancelExport } = reportExport;
   const summary = useDatabaseQuery(['reportSummary', selection], (services) =>
     summarizeReport(services, selection),
@@ -42,6 +46,7 @@ export function ExportActions({ selection, hasRecords, reportExport }: ExportAct
   const file = isLastReportCurrent && lastReport !== null ? lastReport.file : null;
   return (
     <>
+      {!isLargeText && <View style={[styles.divider, { backgroundColor: colors.border }]} />}
       {errorType !== null && <InlineMessage type="error" message={t(`export.error.${errorType}`)} />}
       {summary.status === 'empty' ? (
         <InlineMessage type="hint" message={t(hasRecords ? 'export.nothingSelected' : 'export.noRecords')} />
@@ -100,10 +105,10 @@ function ReportFacts({ summary, file }: { summary: ReportSummary; file: ReportFi
     summary.expectedSizeBytes === null
       ? null
       : t('export.expectedSize', { size: formatFileSize(summary.expectedSizeBytes) });
-  const photoCountLabel = t('common.photoCount', { count: summary.photoCount });
+  const photoCountLabel = t('export.photoCount', { count: summary.photoCount });
   const figures =
     file === null
-      ? [t('common.recordCount', { count: summary.recordCount }), photoCountLabel, expectedSize]
+      ? [t('export.recordCount', { count: summary.recordCount }), photoCountLabel, expectedSize]
       : [t('export.ready'), t('export.pageCount', { count: file.pageCount }), formatFileSize(file.sizeBytes)];
 
   return (
@@ -129,3 +134,8 @@ function ReportFacts({ summary, file }: { summary: ReportSummary; file: ReportFi
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Extends through the footer's padding, to separate its text from the content that scrolls behind it.
+  divider: { height: StyleSheet.hairlineWidth, marginTop: -spacing.sm, marginHorizontal: -spacing.lg },
+});

@@ -1,55 +1,68 @@
 import Check from 'lucide-react-native/icons/check';
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import House from 'lucide-react-native/icons/house';
+import Languages from 'lucide-react-native/icons/languages';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { ListGroup } from '@/components/list-group';
-import { ListRow } from '@/components/list-row';
+import { ListRow, type ListRowProps } from '@/components/list-row';
 import { ChipGroup, OptionChip } from '@/components/option-chip';
 import { OptionSheet } from '@/components/option-sheet';
 import { getRoomOptions } from '@/components/room-options';
 import { SectionLabel } from '@/components/section-label';
-import { SegmentedControl } from '@/components/segmented-control';
 import { sizes, spacing } from '@/components/theme';
 import { TimePointDot } from '@/components/time-point-dot';
 import { Touchable } from '@/components/touchable';
 import { LANGUAGES } from '@/domain/language';
 import { TIME_POINTS } from '@/domain/time-point';
 import { Thumbnail } from '@/features/photo-display/thumbnail';
+import type { ResidenceSummary } from '@/features/residence/load-residence-summaries';
 import { LANGUAGE_NAMES } from '@/i18n/language-names';
 
 import type { ExportForm } from './use-export-form';
 
 type FieldProps = { form: ExportForm };
 
-export function ResidenceField({ form }: FieldProps): ReactElement {
+export function ResidenceField({ form }: FieldProps): ReactElement | null {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { residence, residences, coverPhoto } = form.options;
+  const { residences, selectedResidence } = form.options;
+  if (selectedResidence === null) return null;
 
   return (
-    <ListGroup>
-      <ListRow
-        type="picker"
-        label={residence.name}
-        isStrong
-        leading={<Thumbnail photo={coverPhoto} size={44} fallbackIcon={House} />}
-        onPress={() => setIsSheetOpen(true)}
-      />
+    <>
+      <ListGroup>
+        <ListRow
+          type="picker"
+          {...getResidenceRowProps(selectedResidence)}
+          isStrong
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </ListGroup>
       {isSheetOpen && (
         <OptionSheet
           title={t('terms.residence')}
-          options={residences.map(({ id, name }) => ({ value: id, label: name }))}
-          value={residence.id}
+          options={residences.map((summary) => ({
+            value: summary.residence.id,
+            ...getResidenceRowProps(summary),
+          }))}
+          value={selectedResidence.residence.id}
           onSelect={form.selectResidence}
           onClose={() => setIsSheetOpen(false)}
         />
       )}
-    </ListGroup>
+    </>
   );
+}
+
+function getResidenceRowProps({
+  residence,
+  coverPhoto,
+}: ResidenceSummary): Pick<ListRowProps, 'label' | 'leading'> {
+  return { label: residence.name, leading: <Thumbnail photo={coverPhoto} size={44} fallbackIcon={House} /> };
 }
 
 export function TimePointsField({ form }: FieldProps): ReactElement {
@@ -103,38 +116,45 @@ export function RoomsField({ form }: FieldProps): ReactElement {
   );
 }
 
-export function LanguageField({ form }: FieldProps): ReactElement {
+export function ReportFormatFields({ form }: FieldProps): ReactElement {
   const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { language, hasComparison } = form.selection;
+
   return (
     <>
-      <SectionLabel label={t('export.reportLanguage')} />
-      <SegmentedControl
-        label={t('export.reportLanguage')}
-        segments={LANGUAGES.map((language) => ({ value: language, label: LANGUAGE_NAMES[language] }))}
-        value={form.selection.language}
-        onChange={form.selectLanguage}
-      />
+      <ListGroup style={styles.formatGroup}>
+        <ListRow
+          type="picker"
+          icon={Languages}
+          label={t('export.reportLanguage')}
+          value={LANGUAGE_NAMES[language]}
+          onPress={() => setIsSheetOpen(true)}
+        />
+        <ListRow
+          type="checkbox"
+          icon={Columns2}
+          label={t('export.comparison')}
+          description={t('export.comparisonDescription')}
+          isChecked={hasComparison}
+          onPress={form.toggleComparison}
+        />
+      </ListGroup>
+      {isSheetOpen && (
+        <OptionSheet
+          title={t('export.reportLanguage')}
+          options={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
+          value={language}
+          onSelect={form.selectLanguage}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
     </>
   );
 }
 
-export function ComparisonField({ form }: FieldProps): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <ListGroup>
-      <ListRow
-        type="checkbox"
-        icon={Columns2}
-        label={t('export.comparison')}
-        description={t('export.comparisonDescription')}
-        isChecked={form.selection.hasComparison}
-        onPress={form.toggleComparison}
-      />
-    </ListGroup>
-  );
-}
-
 const styles = StyleSheet.create({
+  formatGroup: { marginTop: spacing.xs },
   // The negative margin keeps the 44 pt target from enlarging the label's row.
   toggleAllButton: {
     minHeight: sizes.touchTarget,

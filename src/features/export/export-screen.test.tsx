@@ -91,6 +91,7 @@ describe('selection', () => {
 
   test('an English app can make a Japanese PDF', async () => {
     await openExportTab(device, 'owned');
+    await pressControl('button', 'Report language, English');
     await pressControl('radio', '日本語');
     await generateAndShare();
     expect(getPrintedHtml()).toContain('入居時');

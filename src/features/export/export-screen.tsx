@@ -20,7 +20,7 @@ export function ExportScreen(): ReactElement | null {
       <TabHeader title={t('terms.tab.export')} />
       {owned ? (
         // Switching the active residence starts a new selection.
-        <UnlockedExport key={residence.id} activeResidence={residence} />
+        <UnlockedExport key={residence.id} initialResidenceId={residence.id} />
       ) : (
         <LockedExport residence={residence} isPaymentPending={isPending} />
       )}

@@ -1,10 +1,11 @@
-import { listRecordCounts } from '@/database/record-counts';
-import { listSamplePhotos, listSampleRetakes } from '@/database/sample-photos';
+import { listRoomCoverPhotos } from '@/database/cover-photos';
+import { listSampleRetakes } from '@/database/sample-retakes';
 import type { Photo } from '@/domain/photo';
 import { TIME_POINTS, type TimePoint } from '@/domain/time-point';
+import { loadResidenceSummaries } from '@/features/residence/load-residence-summaries';
 import type { Database } from '@/services/database-driver';
 
-export const PHOTOS_PER_PREVIEW_PAGE = 4;
+const PHOTOS_PER_PREVIEW_PAGE = 4;
 
 export type ReportPreview = {
   recordCount: number;
@@ -17,22 +18,19 @@ export type ReportPreview = {
 };
 
 export function loadReportPreview(database: Database, residenceId: string): ReportPreview {
+  const summary = loadResidenceSummaries({ database }).find(({ residence }) => residence.id === residenceId);
   const sections = TIME_POINTS.map((timePoint) => ({
     timePoint,
-    photos: listSamplePhotos(database, residenceId, timePoint, PHOTOS_PER_PREVIEW_PAGE + 1),
+    photos: listRoomCoverPhotos(database, residenceId, timePoint),
   }));
   const section = sections.find(({ photos }) => photos.length > 0) ?? { timePoint: 'moveIn', photos: [] };
   const retakes = listSampleRetakes(database, residenceId, PHOTOS_PER_PREVIEW_PAGE / 2);
 
   return {
-    recordCount: listRecordCounts(database, residenceId).reduce(
-      (total, { recordCount }) => total + recordCount,
-      0,
-    ),
-    coverPhoto: section.photos[0] ?? null,
+    recordCount: summary?.recordCount ?? 0,
+    coverPhoto: summary?.coverPhoto ?? null,
     sectionTimePoint: section.timePoint,
-    // Repeats the cover photo only when the page could not be filled without it.
-    sectionPhotos: section.photos.slice(-PHOTOS_PER_PREVIEW_PAGE),
+    sectionPhotos: section.photos.slice(0, PHOTOS_PER_PREVIEW_PAGE),
     comparisonPhotos: retakes.flatMap(({ referencePhoto, retakePhoto }) => [referencePhoto, retakePhoto]),
   };
 }

@@ -1,7 +1,7 @@
 import House from 'lucide-react-native/icons/house';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { lightColors, radius, shadows, spacing, useColors } from '@/components/theme';
@@ -15,6 +15,8 @@ const paperColors = lightColors;
 
 const PAGE_WIDTH = 138;
 const PAGE_HEIGHT = 195;
+/** The window width that the three pages need at full size. A narrower window scales them down. */
+const FULL_SIZE_WINDOW_WIDTH = 390;
 
 type ReportPreviewPagesProps = { residenceName: string; preview: ReportPreview };
 
@@ -23,6 +25,9 @@ export function ReportPreviewPages({ residenceName, preview }: ReportPreviewPage
   const { t } = useTranslation();
   const colors = useColors();
   const { coverPhoto, sectionTimePoint, sectionPhotos, comparisonPhotos } = preview;
+  const scale = Math.min(1, useWindowDimensions().width / FULL_SIZE_WINDOW_WIDTH);
+  // A transform does not affect layout, so the margin removes the height that it frees.
+  const scaleStyle = { transform: [{ scale }], marginVertical: (PAGE_HEIGHT * (scale - 1)) / 2 };
 
   return (
     <View
@@ -31,7 +36,7 @@ export function ReportPreviewPages({ residenceName, preview }: ReportPreviewPage
       aria-label={t('export.preview.label', { residenceName })}
       style={[styles.frame, { backgroundColor: colors.muted }]}
     >
-      <View aria-hidden style={styles.pages}>
+      <View aria-hidden style={[styles.pages, scaleStyle]}>
         <View style={[styles.page, styles.leftPage]}>
           <PageText text={t(`terms.timePoint.${sectionTimePoint}`)} color={paperColors[sectionTimePoint]} />
           <PhotoGrid photos={sectionPhotos} />
@@ -44,11 +49,7 @@ export function ReportPreviewPages({ residenceName, preview }: ReportPreviewPage
         </View>
         <View style={styles.page}>
           <View>
-            <PageText
-              text={t('export.preview.coverTitle')}
-              color={paperColors.textSecondary}
-              fontSize={6.5}
-            />
+            <PageText text={t('report.title')} color={paperColors.textSecondary} fontSize={5.5} />
             <PageText text={residenceName} color={paperColors.text} fontSize={10} />
           </View>
           <PagePhoto photo={coverPhoto} style={styles.coverPhoto} />

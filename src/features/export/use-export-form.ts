@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
 import type { Language } from '@/domain/language';
-import type { Residence } from '@/domain/residence';
 import { TIME_POINTS, type TimePoint } from '@/domain/time-point';
 import { useDatabaseQuery } from '@/features/data/use-database-query';
 import { useLanguage } from '@/i18n/use-language';
@@ -22,17 +21,17 @@ export type ExportForm = {
   toggleComparison(): void;
 };
 
-/** Starts with everything in `activeResidence`. It stores exclusions, so a room that is added later is selected. */
-export function useExportForm(activeResidence: Residence): ExportForm {
+/** Starts with everything in `initialResidenceId`. It stores exclusions, so a room that is added later is selected. */
+export function useExportForm(initialResidenceId: string): ExportForm {
   const appLanguage = useLanguage();
-  const [residenceId, setResidenceId] = useState(activeResidence.id);
+  const [residenceId, setResidenceId] = useState(initialResidenceId);
   const [excludedTimePoints, setExcludedTimePoints] = useState<TimePoint[]>([]);
   const [excludedRoomIds, setExcludedRoomIds] = useState<(string | null)[]>([]);
   const [chosenLanguage, setChosenLanguage] = useState<Language | null>(null);
   const [hasComparison, setHasComparison] = useState(true);
 
-  const options = useDatabaseQuery(['exportOptions', residenceId, activeResidence], ({ database }) =>
-    loadExportOptions(database, residenceId, activeResidence),
+  const options = useDatabaseQuery(['exportOptions', residenceId], ({ database }) =>
+    loadExportOptions(database, residenceId),
   );
   const allRoomIds = [...options.rooms.map(({ id }) => id), null];
   const roomIds = allRoomIds.filter((roomId) => !excludedRoomIds.includes(roomId));
@@ -41,7 +40,7 @@ export function useExportForm(activeResidence: Residence): ExportForm {
   return {
     options,
     selection: {
-      residenceId: options.residence.id,
+      residenceId: options.selectedResidence?.residence.id ?? residenceId,
       timePoints: TIME_POINTS.filter((timePoint) => !excludedTimePoints.includes(timePoint)),
       roomIds,
       language: chosenLanguage ?? appLanguage,

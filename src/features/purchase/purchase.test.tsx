@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from 'expo-router/testing-library';
+import { AppState } from 'react-native';
 
 import type { FakeDevice } from '../../../test/fakes/fake-device';
 import {
@@ -15,25 +16,22 @@ const PURCHASE_BUTTON = /^Purchase/;
 let device: FakeDevice;
 
 beforeEach(async () => {
+  jest.mocked(AppState.addEventListener).mockClear();
   ({ device } = await createExportFixture());
 });
-
-async function waitUntilUnlocked(): Promise<void> {
-  await waitFor(() => expect(isExportUnlocked()).toBe(true));
-}
 
 test('a purchase unlocks Export', async () => {
   await openExportTab(device, 'succeed');
   await pressControl('button', 'Purchase · ¥600');
   await waitForToast(device, 'PDF export unlocked');
-  await waitUntilUnlocked();
+  await waitFor(() => expect(isExportUnlocked()).toBe(true));
 });
 
 test('agreeing to the purchase prompt starts the purchase', async () => {
   await openExportTab(device, 'succeed');
   await pressControl('button', 'Generate PDF');
   await answerDialog(device, 'Purchase · ¥600');
-  await waitUntilUnlocked();
+  await waitFor(() => expect(isExportUnlocked()).toBe(true));
 });
 
 test('declining the purchase prompt buys nothing', async () => {
@@ -64,10 +62,17 @@ test('a failure stays on the screen with what to do next', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(/Check your connection/);
 });
 
+test('a return to the foreground finds a purchase that the launch check missed', async () => {
+  await openExportTab(device, 'unreachable');
+  device.purchaseService.mode = 'owned';
+  act(() => jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('active')));
+  await waitFor(() => expect(isExportUnlocked()).toBe(true));
+});
+
 test('Restore with nothing to restore shows "No purchase found"', async () => {
   await openExportTab(device, 'succeed');
   await pressControl('button', 'Restore purchase');
-  await waitForToast(device, 'No purchase found');
+  expect(device.toaster.toasts).toMatchObject([{ title: 'No purchase found' }]);
 });
 
 describe.each(['pending', 'deferred'] as const)('with the store mode %s', (storeMode) => {
@@ -84,14 +89,14 @@ describe.each(['pending', 'deferred'] as const)('with the store mode %s', (store
 
   test('Export unlocks when the payment completes', async () => {
     act(() => device.purchaseService.completePurchase());
-    await waitUntilUnlocked();
+    await waitFor(() => expect(isExportUnlocked()).toBe(true));
   });
 
   test('Export unlocks at launch when the payment completed while the app was closed', async () => {
     exitApp(device);
     device.purchaseService.completePurchase();
     await openExportTab(device, 'succeed');
-    await waitUntilUnlocked();
+    await waitFor(() => expect(isExportUnlocked()).toBe(true));
   });
 });
 
@@ -121,7 +126,7 @@ describe('with a slow store', () => {
   test('a success after Cancel still unlocks', async () => {
     await cancelAfterThreshold();
     await advanceTime(5_000);
-    await waitUntilUnlocked();
+    await waitFor(() => expect(isExportUnlocked()).toBe(true));
   });
 
   test('a failure after Cancel shows no toast', async () => {
@@ -135,7 +140,7 @@ describe('with a slow store', () => {
 describe('after a purchase', () => {
   beforeEach(async () => {
     await openExportTab(device, 'owned');
-    await waitUntilUnlocked();
+    await waitFor(() => expect(isExportUnlocked()).toBe(true));
   });
 
   test.each(['unreachable', 'hanging'] as const)(

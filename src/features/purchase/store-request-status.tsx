@@ -6,7 +6,7 @@ import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { InlineMessage } from '@/components/inline-message';
-import { spacing, useColors } from '@/components/theme';
+import { MAX_COMPACT_FONT_SCALE, spacing, useColors } from '@/components/theme';
 import { useAnnouncement } from '@/components/use-announcement';
 
 import type { StoreRequest } from './use-store-request';
@@ -28,7 +28,7 @@ function SlowStoreCard({ onCancel }: { onCancel(): void }): ReactElement {
         <ActivityIndicator aria-hidden color={colors.text} />
         <View style={styles.texts}>
           <AppText variant="bodyStrong">{t('purchase.waitingForStore')}</AppText>
-          <AppText variant="caption" color="textSecondary">
+          <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
             {t('purchase.waitingForStoreHint')}
           </AppText>
         </View>

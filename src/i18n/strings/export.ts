@@ -4,7 +4,7 @@ export const exportStrings = defineStrings({
   en: {
     generate: 'Generate PDF',
     shareAgain: 'Share again',
-    noRecords: 'No records yet. Add one on the Board to make a PDF.',
+    noRecords: 'No records yet. Add one on the Board.',
     offer: {
       title_one: 'Your record, in a PDF',
       title_other: 'Your {{count}} records, in one PDF',
@@ -17,7 +17,6 @@ export const exportStrings = defineStrings({
     },
     preview: {
       label: 'Preview of the PDF for {{residenceName}}',
-      coverTitle: 'Condition report',
       comparisonTitle: 'Comparison',
     },
     timePoints: 'Time points',
@@ -27,6 +26,10 @@ export const exportStrings = defineStrings({
     reportLanguage: 'Report language',
     comparison: 'Comparison section',
     comparisonDescription: 'Linked photos side by side',
+    recordCount_one: '{{count}} record',
+    recordCount_other: '{{count}} records',
+    photoCount_one: '{{count}} photo',
+    photoCount_other: '{{count}} photos',
     expectedSize: 'about {{size}}',
     pageCount_one: '{{count}} page',
     pageCount_other: '{{count}} pages',
@@ -54,7 +57,7 @@ export const exportStrings = defineStrings({
   ja: {
     generate: 'PDFを作成',
     shareAgain: 'もう一度共有',
-    noRecords: 'まだ記録がありません。ホームで記録を追加するとPDFを作成できます。',
+    noRecords: 'まだ記録がありません。ホームで追加できます。',
     offer: {
       title_other: '{{count}}件の記録を、1つのPDFに',
       titleWithoutRecords: '記録を、1つのPDFに',
@@ -66,7 +69,6 @@ export const exportStrings = defineStrings({
     },
     preview: {
       label: '{{residenceName}}のPDFのプレビュー',
-      coverTitle: '住まいの状態記録',
       comparisonTitle: '比較',
     },
     timePoints: '時点',
@@ -76,9 +78,11 @@ export const exportStrings = defineStrings({
     reportLanguage: 'PDFの言語',
     comparison: '比較ページ',
     comparisonDescription: '同じ場所の写真を並べて掲載',
+    recordCount_other: '記録{{count}}件',
+    photoCount_other: '写真{{count}}枚',
     expectedSize: '約{{size}}',
     pageCount_other: '{{count}}ページ',
-    nothingSelected: '該当する記録がありません。時点や部屋を選んでください。',
+    nothingSelected: '記録のある時点と部屋を選んでください。',
     exceedsEmailLimit: '{{limit}}を超えるとメールで送れない場合があります。時点や部屋で分けて作成できます。',
     tooManyPhotos: '1つのPDFに入る写真は{{limit}}枚までです。時点や部屋で分けて作成してください。',
     unreadablePhotos_other: '読み込めない写真が{{count}}枚あります。PDFにはその旨を表示します。',
