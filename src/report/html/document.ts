@@ -45,9 +45,9 @@ section + section { page-break-before: always; }
 
 h2 { ${renderFont(TEXT_STYLES.sectionHeading)} padding-bottom: 3.5pt; border-bottom: 1.5pt solid; }
 h3 { ${renderSpacedFont(TEXT_STYLES.roomHeading)} }
-h4 { ${renderSpacedFont(TEXT_STYLES.recordHeading)} }
+h4 { display: flex; justify-content: space-between; ${renderSpacedFont(TEXT_STYLES.recordHeading)} }
 .continued, .aside { font-size: 8.5pt; line-height: 1; font-weight: 400; color: ${COLORS.textSecondary}; }
-.aside { float: right; padding-left: 8pt; line-height: inherit; }
+.aside { flex: none; max-width: 50%; padding-left: 8pt; line-height: inherit; text-align: right; }
 .number { margin-right: 6pt; padding: 1pt 4pt; border: 0.75pt solid; border-radius: 2pt; font-size: 8pt; line-height: 1; }
 .details { ${renderFont(TEXT_STYLES.details)} }
 .memo { white-space: pre-wrap; }

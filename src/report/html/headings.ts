@@ -2,9 +2,9 @@ import { groupBy } from '@/domain/group-by';
 import { formatYen } from '@/i18n/formatters';
 import { joinLabels } from '@/i18n/labels';
 
-import { CSS_LENGTH_SCALE, TEXT_STYLES, type TextStyle } from '../layout/page-metrics';
+import { CONTENT_WIDTH_PT, CSS_LENGTH_SCALE, TEXT_STYLES, type TextStyle } from '../layout/page-metrics';
 import { createTextFragment, joinFragments, type Fragment, type Heading } from '../layout/paginate';
-import { estimateTextHeight } from '../layout/text-estimate';
+import { estimateTextHeight, estimateTextWidth } from '../layout/text-estimate';
 import type { ReportRecord } from '../report-model';
 
 import { escapeHtml, renderText, type ReportLocale } from './markup';
@@ -14,6 +14,10 @@ const HEADING_STYLES = {
   h3: TEXT_STYLES.roomHeading,
   h4: TEXT_STYLES.recordHeading,
 } satisfies Record<string, TextStyle>;
+
+// From the style sheet: the limit of .aside, and the horizontal padding and margin of .aside and .number.
+const MAX_ASIDE_WIDTH_PT = CONTENT_WIDTH_PT / 2;
+const HEADING_SPACING_PT = 24;
 
 type HeadingContent = {
   tagName: keyof typeof HEADING_STYLES;
@@ -29,18 +33,27 @@ type HeadingContent = {
 
 export function createHeading({ t }: ReportLocale, content: HeadingContent): Heading {
   const { tagName, title, className = '', number = '', aside = '', details = [] } = content;
-  const titleHtml = renderText('span', 'number', number) + escapeHtml(title);
-  const createLine = (innerHtml: string, extraText: string): Fragment =>
-    createTextFragment(
-      `<${tagName} class="${className}">${innerHtml}</${tagName}>`,
-      estimateTextHeight(`${number}      ${title}   ${extraText}`, HEADING_STYLES[tagName]),
-    );
+  const style = HEADING_STYLES[tagName];
 
-  const firstFragments = [createLine(renderText('span', 'aside', aside) + titleHtml, aside), ...details];
-  const continuedText = t('report.continued');
+  function createLine(suffix: string, asideText: string): Fragment {
+    const titleHtml = renderText('span', 'number', number) + escapeHtml(title);
+    const innerHtml = `<span>${titleHtml} ${renderText('span', 'continued', suffix)}</span>${renderText('span', 'aside', asideText)}`;
+    const asideWidthPt = Math.min(estimateTextWidth(asideText, TEXT_STYLES.details), MAX_ASIDE_WIDTH_PT);
+    const titleWidthPt = CONTENT_WIDTH_PT - asideWidthPt - HEADING_SPACING_PT;
+    const heightPt = Math.max(
+      estimateTextHeight(`${number}${title} ${suffix}`, style, titleWidthPt),
+      estimateTextHeight(
+        asideText,
+        { ...style, fontSizePt: TEXT_STYLES.details.fontSizePt },
+        MAX_ASIDE_WIDTH_PT,
+      ),
+    );
+    return createTextFragment(`<${tagName} class="${className}">${innerHtml}</${tagName}>`, heightPt);
+  }
+
   return {
-    first: joinFragments(firstFragments),
-    continued: createLine(`${titleHtml} ${renderText('span', 'continued', continuedText)}`, continuedText),
+    first: joinFragments([createLine('', aside), ...details]),
+    continued: createLine(t('report.continued'), ''),
   };
 }
 

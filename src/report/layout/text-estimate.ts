@@ -46,6 +46,10 @@ export function estimateTextHeight(text: string, style: TextStyle, widthPt = CON
   return lineCount === 0 ? 0 : (lineCount * style.lineHeightPt + style.spacingPt) * CSS_LENGTH_SCALE;
 }
 
+export function estimateTextWidth(text: string, style: TextStyle): number {
+  return estimateWidthEm(text) * style.fontSizePt * CSS_LENGTH_SCALE;
+}
+
 function estimateWidthEm(text: string): number {
   let widthEm = 0;
   for (const character of text) widthEm += getCharacterWidthEm(character);

@@ -1,4 +1,6 @@
 import {
+  PDFDict,
+  PDFName,
   PDFRawStream,
   PDFStream,
   typedArrayFor,
@@ -31,10 +33,11 @@ export class PdfFileWriter {
     this.append(typedArrayFor(HEADER));
   }
 
-  /** Writes the parsed streams (images, fonts and page contents) and removes them from the context. */
-  writeStreams(): void {
+  /** Writes the images, page contents and fonts, which never change again, and removes them from the context. */
+  writeFinalObjects(): void {
     for (const [ref, object] of this.context.enumerateIndirectObjects()) {
-      if (object instanceof PDFRawStream) this.writeObject(ref, object);
+      const isFont = object instanceof PDFDict && object.get(PDFName.Type) === PDFName.Font;
+      if (object instanceof PDFRawStream || isFont) this.writeObject(ref, object);
     }
   }
 

@@ -41,7 +41,7 @@ export async function createPdfMerger(metadata: PdfMetadata, writeChunk: WriteCh
         deduplicateImages(page);
         document.addPage(PDFPage.of(page, document.context.register(page), document));
       }
-      writer.writeStreams();
+      writer.writeFinalObjects();
       return source.pages.length;
     },
     async finish() {
