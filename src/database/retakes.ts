@@ -1,6 +1,7 @@
-import { and, count, eq, sql } from 'drizzle-orm';
+import { and, count, eq, exists, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
+import type { Reference, RetakeStatus } from '@/domain/capture-plan';
 import type { Database } from '@/services/database-driver';
 
 import { matchRecordFilter } from './records';
@@ -20,16 +21,13 @@ const retakes = alias(photos, 'retakes');
 
 /** Counts the move-in photos of the residence's rooms, in one statement. Whole home is not a room. */
 export function getRetakeProgress(database: Database, residenceId: string): RetakeProgress {
-  const retake = database
-    .select({ isFound: sql`1` })
-    .from(retakes)
-    .where(eq(retakes.referencePhotoId, photos.id));
+  const isRetaken = matchRetakenPhoto(database);
   const roomCounts = database
     .select({
       roomId: rooms.id,
       totalCount: count(),
-      remainingCount: sql<number>`count(*) filter (where not ${photos.isRetakeSkipped} and not exists ${retake})`,
-      skippedCount: sql<number>`count(*) filter (where ${photos.isRetakeSkipped} and not exists ${retake})`,
+      remainingCount: sql<number>`count(*) filter (where not ${photos.isRetakeSkipped} and not ${isRetaken})`,
+      skippedCount: sql<number>`count(*) filter (where ${photos.isRetakeSkipped} and not ${isRetaken})`,
     })
     .from(rooms)
     .innerJoin(
@@ -50,4 +48,36 @@ export function getRetakeProgress(database: Database, residenceId: string): Reta
     totalCount: sumColumn('totalCount'),
     nextRoomId: roomCounts.find((row) => row.remainingCount > 0)?.roomId ?? null,
   };
+}
+
+/** Returns the residence's move-in photos in the order in which they are retaken within a room. */
+export function listReferences(
+  database: Database,
+  residenceId: string,
+): (Reference & { recordId: string; roomId: string | null })[] {
+  return database
+    .select({
+      photoId: photos.id,
+      recordId: records.id,
+      roomId: records.roomId,
+      roomPart: records.roomPart,
+      status: sql<RetakeStatus>`case
+        when ${matchRetakenPhoto(database)} then 'retaken'
+        when ${photos.isRetakeSkipped} then 'skipped'
+        else 'remaining' end`,
+    })
+    .from(records)
+    .innerJoin(photos, eq(photos.recordId, records.id))
+    .where(matchRecordFilter({ residenceId, timePoint: 'moveIn' }))
+    .orderBy(records.createdAt, records.id, photos.sortOrder)
+    .all();
+}
+
+function matchRetakenPhoto(database: Database): SQL {
+  return exists(
+    database
+      .select({ isFound: sql`1` })
+      .from(retakes)
+      .where(eq(retakes.referencePhotoId, photos.id)),
+  );
 }

@@ -1,0 +1,1 @@
+export { DraftCameraScreen as default } from '@/features/capture/draft-camera-screen';
