@@ -24,7 +24,7 @@ import { NoRoomsState } from '@/features/room-management/no-rooms-state';
 import { useServices } from '@/services/services-context';
 
 import { BoardHeader } from './board-header';
-import { BoardNotices } from './board-notices';
+import { BoardNotice } from './board-notice';
 import { loadBoard, type Board } from './load-board';
 import { RoomGrid } from './room-grid';
 import { SummaryCard } from './summary-card';
@@ -56,7 +56,7 @@ function BoardContent({ board }: { board: Board }): ReactElement {
       </View>
       <ScreenBody>
         <SummaryCard board={board} />
-        <BoardNotices residenceId={residence.id} />
+        <BoardNotice residenceId={residence.id} />
         {cards.length > 0 && <RoomGrid cards={cards} timePoint={timePoint} />}
         {rooms.length > 0 ? (
           <SetupRows residence={residence} onAddRoom={() => setIsAddingRoom(true)} />

@@ -15,7 +15,10 @@ export function getCaptureAction(t: TFunction, board: Board): CaptureAction {
   const { rooms, unrecordedRooms, retakeProgress } = board;
   const retakeRoom = rooms.find(({ id }) => id === retakeProgress?.nextRoomId);
   const room = retakeRoom ?? unrecordedRooms[0];
-  if (room === undefined) return { label: t('board.action.addPhotos'), room };
+  if (room === undefined) {
+    const hasSkippedPhotos = retakeProgress !== null && retakeProgress.skippedCount > 0;
+    return { label: t(hasSkippedPhotos ? 'board.action.retakeSkipped' : 'board.action.addPhotos'), room };
+  }
 
   const hasStarted = unrecordedRooms.length < rooms.length;
   if (hasStarted) return { label: t('board.action.continue', { room: getRoomName(t, room) }), room };

@@ -2,7 +2,7 @@ import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { router } from 'expo-router';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 
 import { SectionLabel } from '@/components/section-label';
 import { spacing } from '@/components/theme';
@@ -35,24 +35,29 @@ export function LedgerList({ ledger, scrollResetKey, selection, onLoadMore }: Le
   return (
     <LegendList
       ref={listRef}
-      testID="ledger-list"
       data={createLedgerItems(ledger)}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       renderItem={({ item }) => (
-        <LedgerListItem item={item} isSearching={ledger.isSearching} selection={selection} />
+        <View style={styles.item}>
+          <LedgerListItem item={item} isSearching={ledger.isSearching} selection={selection} />
+        </View>
       )}
       extraData={selection}
       recycleItems={false}
       estimatedItemSize={ESTIMATED_ROW_HEIGHT}
       onEndReached={ledger.hasMore ? onLoadMore : undefined}
       onEndReachedThreshold={1}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
+      renderScrollComponent={renderScrollView}
       style={styles.list}
       contentContainerStyle={styles.content}
     />
   );
+}
+
+/** With the search keyboard open, the first tap opens a row and a drag closes the keyboard. */
+function renderScrollView(props: ScrollViewProps): ReactElement {
+  return <ScrollView {...props} keyboardDismissMode="on-drag" keyboardShouldPersistTaps="handled" />;
 }
 
 type LedgerListItemProps = { item: LedgerItem; isSearching: boolean; selection: RecordSelection };
@@ -96,7 +101,8 @@ function LedgerListItem({ item, isSearching, selection }: LedgerListItemProps): 
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.lg },
+  content: { paddingTop: spacing.xs, paddingBottom: spacing.lg },
+  item: { paddingHorizontal: spacing.lg },
   nextTimePoint: { paddingTop: spacing.xl },
   room: { paddingVertical: spacing.md },
 });

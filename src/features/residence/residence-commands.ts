@@ -1,5 +1,6 @@
 import type { Result } from 'neverthrow';
 
+import { deletePendingCaptures, listPendingCaptures } from '@/database/pending-captures';
 import { deleteResidence, insertResidence, updateResidence } from '@/database/residences';
 import { insertRoom } from '@/database/rooms';
 import { setSetting } from '@/database/settings';
@@ -56,10 +57,16 @@ export function activateResidence(
   );
 }
 
-/** Deletes the residence with its rooms, records and drafts, then the photo files that nothing else uses. */
+/** Deletes the residence with its rooms, records, drafts and pending captures, then the photo files that nothing else uses. */
 export function deleteResidenceWithPhotos(
   services: PhotoServices,
   residenceId: string,
 ): Result<void, DatabaseError> {
-  return commitPhotoRemoval(services, (transaction) => deleteResidence(transaction, residenceId));
+  return commitPhotoRemoval(services, (transaction) => {
+    const pendingCaptures = listPendingCaptures(transaction).filter(
+      ({ destination }) => destination.type !== 'draft' && destination.location.residenceId === residenceId,
+    );
+    deletePendingCaptures(transaction, pendingCaptures);
+    deleteResidence(transaction, residenceId);
+  });
 }

@@ -37,12 +37,12 @@ export const ledgerStrings = defineStrings({
     linkedCount_other: '関連する記録 {{count}}件',
     empty: {
       title: '記録はまだありません',
-      message: '追加した写真とメモが、時点と部屋ごとにここへ並びます。',
-      timePointMessage: '「{{timePoint}}」の記録を追加すると、ここに並びます。',
+      message: '追加した写真とメモが、\n時点と部屋ごとに並びます。',
+      timePointMessage: '「{{timePoint}}」の記録がここに並びます。',
     },
     noMatch: {
       title: '該当する記録がありません',
-      message: '短い言葉や、部屋・箇所の名前でお試しください。',
+      message: '短い言葉や、部屋・箇所の名前で\nもう一度お試しください。',
       searchAll: 'すべての時点から探す',
       clear: '検索をクリア',
     },

@@ -40,7 +40,7 @@ export const residenceStrings = defineStrings({
     moveOutDate: '退去日',
     datesHint: '日付はPDFの表紙に載ります。撮影日と時点が合わない写真があるときもお知らせします。',
     datesOutOfOrder: '退去日が入居日より前になっています',
-    defaultRoomsHint: '8つの部屋が最初から用意されます。あとから変更できます。',
+    defaultRoomsHint: '8つの部屋を用意します（あとから変更できます）。',
     movedIn: '{{date}} 入居',
     saved: '住まいを保存しました',
     discardTitle: '変更を破棄しますか？',

@@ -43,6 +43,6 @@ export const roomManagementStrings = defineStrings({
     notEmptyTitle: '先に記録を移動または削除してください',
     notEmptyMessage: '「{{room}}」は、記録がなくなると削除できます。',
     emptyTitle: '部屋がまだありません',
-    emptyMessage: '住まいの部屋を追加して、ひと部屋ずつ撮影しましょう。',
+    emptyMessage: '部屋を追加すると、撮影を始められます。',
   },
 });
