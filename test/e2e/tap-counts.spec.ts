@@ -1,7 +1,11 @@
+import { readFile } from 'node:fs/promises';
+
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import { inspectPdf } from '../helpers/pdf';
 import { openApp } from './helpers/app-page';
 import { test, type TapCounter } from './helpers/fixtures';
+import { enterTestBillLines } from './helpers/test-bill';
 
 const SHOT = null;
 type PlannedShot = typeof SHOT | { part: string; symptom: string };
@@ -92,4 +96,36 @@ test('retaking 60 photos, all linked, takes at most 65 taps', async ({ page, tap
     await countRows(page, 'photos WHERE reference_photo_id IS NOT NULL GROUP BY reference_photo_id'),
   ).toBe(60);
   expect(await countRows(page, 'record_links')).toBe(22);
+});
+
+test('the test bill, with one photo and four links, takes at most 50 taps and totals ¥146,300', async ({
+  page,
+  taps,
+}) => {
+  test.slow();
+  await openApp(page, '/?scenario=moveIn&storeMode=owned');
+
+  await taps.tap(page.getByRole('radio', { name: 'After billing' }));
+  for (const buttonName of ['Enter a bill', 'Take photo', 'Shutter', 'Done', 'Date of the bill', 'Done']) {
+    await taps.tap(getButton(page, buttonName));
+  }
+  await enterTestBillLines(page, taps);
+  await waitForImports(page);
+  await taps.tap(getButton(page, 'Save'));
+  await taps.tap(getButton(page, 'Done'));
+
+  expect(taps.count).toBeLessThanOrEqual(50);
+  expect(await countRows(page, 'record_links')).toBe(4);
+  expect(
+    await countRows(page, "photos JOIN records ON records.id = record_id WHERE time_point = 'postBilling'"),
+  ).toBe(1);
+
+  await page.getByRole('tab', { name: 'Ledger' }).click();
+  await expect(page.getByText('¥146,300').last()).toBeVisible();
+
+  await page.getByRole('tab', { name: 'Export' }).click();
+  const download = page.waitForEvent('download', { timeout: 120_000 });
+  await getButton(page, 'Generate PDF').click();
+  const pdf = await inspectPdf(await readFile(await (await download).path()));
+  expect(pdf.pages[0]?.text).toContain('¥146,300');
 });

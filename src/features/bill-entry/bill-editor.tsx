@@ -1,6 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/button';
 import { DateRow } from '@/components/date-row';
@@ -38,6 +39,7 @@ export function BillEditor({ residence, onSaved, onStartOver }: BillEditorProps)
   const { t } = useTranslation();
   const services = useServices();
   const { height: windowHeight } = useWindowDimensions();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const residenceId = residence.id;
   const [openedDraft] = useState(() => openBillDraft(services.database, residenceId));
   const session = useDraftSession({ key: getBillDraftKey(residenceId), residenceId }, openedDraft.form);
@@ -64,6 +66,7 @@ export function BillEditor({ residence, onSaved, onStartOver }: BillEditorProps)
 
   return (
     <ScreenBody
+      ref={scrollRef}
       extraFocusMargin={Math.max(0, windowHeight - COMPACT_WINDOW_HEIGHT)}
       footer={
         <>
@@ -84,23 +87,24 @@ export function BillEditor({ residence, onSaved, onStartOver }: BillEditorProps)
           onDiscarded={onStartOver}
         />
       )}
-      <SectionLabel label={t('billEntry.pages')} />
-      <DraftPhotoGrid
-        session={session}
-        photos={session.photos}
-        cameraLabels={{ title: t('terms.billDocument'), subtitle: residence.name }}
-      />
-      <ListGroup>
-        <DateRow label={t('recordEditor.billedOn')} date={form.billedOn} onChange={bill.setBilledOn} />
-      </ListGroup>
-      <BillLines bill={bill} residenceId={residenceId} rooms={rooms} />
       {earlierTotalYen !== null && (
         <InlineMessage
           type="hint"
           message={t('billEntry.earlierTotal', { total: formatYen(earlierTotalYen) })}
         />
       )}
-      <InlineMessage type="hint" message={t('terms.claimTotalNote')} />
+      <SectionLabel label={t('billEntry.pages')} />
+      <DraftPhotoGrid
+        session={session}
+        photos={session.photos}
+        onNoticeShown={() => scrollRef.current?.scrollTo({ y: 0 })}
+        cameraLabels={{ title: t('terms.billDocument'), subtitle: residence.name }}
+      />
+      <ListGroup>
+        <DateRow label={t('recordEditor.billedOn')} date={form.billedOn} onChange={bill.setBilledOn} />
+      </ListGroup>
+      <BillLines bill={bill} residenceId={residenceId} rooms={rooms} />
+      <InlineMessage type="hint" message={t('billEntry.amountNote')} />
     </ScreenBody>
   );
 }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -24,10 +24,18 @@ const TILE_HEIGHT = 104;
 /** Indexed by the number of tiles in the last row. */
 const BUTTON_LAYOUTS: readonly SourceButtonsLayout[] = ['row', 'twoCells', 'oneCell'];
 
-type DraftPhotoGridProps = PhotoActionOptions & { photos: readonly PhotoContent[] };
+type DraftPhotoGridProps = PhotoActionOptions & {
+  photos: readonly PhotoContent[];
+  /** Called when a banner or the progress appears above the photos, so that the form can scroll to it. */
+  onNoticeShown(): void;
+};
 
 /** The photos of a form, the buttons that add more, and the state of an addition in progress. */
-export function DraftPhotoGrid({ photos, ...actionOptions }: DraftPhotoGridProps): ReactElement {
+export function DraftPhotoGrid({
+  photos,
+  onNoticeShown,
+  ...actionOptions
+}: DraftPhotoGridProps): ReactElement {
   const { t } = useTranslation();
   const { width: windowWidth } = useWindowDimensions();
   const isLargeText = useIsLargeText();
@@ -39,6 +47,12 @@ export function DraftPhotoGrid({ photos, ...actionOptions }: DraftPhotoGridProps
   const rowWidth = windowWidth - 2 * spacing.lg - (COLUMN_COUNT - 1) * spacing.sm;
   const tileSize = { width: Math.floor(rowWidth / COLUMN_COUNT), height: TILE_HEIGHT };
   const buttonLayout = isLargeText ? undefined : BUTTON_LAYOUTS[tileCount % COLUMN_COUNT];
+
+  const hasPickerNotice = picker.progress !== null || picker.problem !== null;
+  const revealNotice = useEffectEvent(onNoticeShown);
+  useEffect(() => {
+    if (actions.isCameraRefused || hasPickerNotice) revealNotice();
+  }, [actions.isCameraRefused, hasPickerNotice]);
 
   function openViewer(photo: PhotoContent): void {
     Keyboard.dismiss();

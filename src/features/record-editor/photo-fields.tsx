@@ -20,6 +20,7 @@ type PhotoFieldsProps = {
   session: DraftSession;
   data: EditorData;
   photos: readonly PhotoContent[];
+  onNoticeShown(): void;
 };
 
 export function PhotoFields({
@@ -27,6 +28,7 @@ export function PhotoFields({
   session,
   data,
   photos,
+  onNoticeShown,
 }: PhotoFieldsProps): ReactElement {
   const { t } = useTranslation();
   const [roomId, timePoint] = useWatch({ control, name: ['roomId', 'timePoint'] });
@@ -42,6 +44,7 @@ export function PhotoFields({
         session={session}
         photos={photos}
         cameraLabels={cameraLabels}
+        onNoticeShown={onNoticeShown}
         onRemoveSavedPhoto={(photoId) =>
           setValue('removedPhotoIds', [...getValues('removedPhotoIds'), photoId])
         }

@@ -1,6 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { useFormState, useWatch, type Control } from 'react-hook-form';
+import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/banner';
@@ -30,7 +30,8 @@ type RecordEditorProps = { openedDraft: OpenedRecordDraft; data: EditorData; onS
 export function RecordEditor({ openedDraft, data, onStartOver }: RecordEditorProps): ReactElement {
   const { t } = useTranslation();
   const { draft, isRestored, isRoomReplaced } = openedDraft;
-  const { form, session, scrollRef, isClosing, saveRecord, deleteRecord } = useRecordEditor(draft);
+  const { form, session, scrollRef, isClosing, scrollToPhotos, saveRecord, deleteRecord } =
+    useRecordEditor(draft);
   const { control } = form;
   const [timePoint, removedPhotoIds] = useWatch({ control, name: ['timePoint', 'removedPhotoIds'] });
 
@@ -62,7 +63,7 @@ export function RecordEditor({ openedDraft, data, onStartOver }: RecordEditorPro
         footer={
           <>
             <DraftSaveMessage session={session} />
-            <SaveButton control={control} isClosing={isClosing} onPress={() => void saveRecord()} />
+            <Button label={t('common.save')} onPress={() => void saveRecord()} />
           </>
         }
       >
@@ -75,7 +76,13 @@ export function RecordEditor({ openedDraft, data, onStartOver }: RecordEditorPro
             message={t('recordEditor.recordDeletedMessage')}
           />
         )}
-        <PhotoFields form={form} session={session} data={data} photos={photos} />
+        <PhotoFields
+          form={form}
+          session={session}
+          data={data}
+          photos={photos}
+          onNoticeShown={scrollToPhotos}
+        />
         <LocationFields control={control} recordId={draft.recordId} data={data} photos={photos} />
         <BillFields control={control} />
         <ConditionFields control={control} />
@@ -92,12 +99,4 @@ type FormLeaveGuardProps = { control: Control<RecordForm>; session: DraftSession
 function FormLeaveGuard({ control, session, baseForm }: FormLeaveGuardProps): ReactElement {
   const isChanged = useWatch({ control, compute: (values) => hasFormChanges(baseForm, values) });
   return <LeaveGuard session={session} hasFormChanges={isChanged} />;
-}
-
-type SaveButtonProps = { control: Control<RecordForm>; isClosing: boolean; onPress(): void };
-
-function SaveButton({ control, isClosing, onPress }: SaveButtonProps): ReactElement {
-  const { t } = useTranslation();
-  const { isSubmitting } = useFormState({ control });
-  return <Button label={t('common.save')} isBusy={isSubmitting || isClosing} onPress={onPress} />;
 }

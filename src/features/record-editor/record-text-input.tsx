@@ -36,9 +36,11 @@ export function RecordTextInput({ name, ...fieldProps }: RecordTextInputProps): 
           placeholder={t('recordEditor.optional')}
           inputMode="numeric"
           trailing={
-            <AppText aria-hidden color="textSecondary">
-              {t('recordEditor.yenUnit')}
-            </AppText>
+            fieldProps.value !== '' && (
+              <AppText aria-hidden color="textSecondary">
+                {t('recordEditor.yenUnit')}
+              </AppText>
+            )
           }
           {...fieldProps}
         />

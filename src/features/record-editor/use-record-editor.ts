@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useForm, type FieldErrors, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
@@ -22,6 +22,7 @@ type RecordEditor = {
   scrollRef: RefObject<KeyboardAwareScrollViewRef | null>;
   /** True from a successful save or deletion until the screen is gone. */
   isClosing: boolean;
+  scrollToPhotos(): void;
   saveRecord(): Promise<void>;
   deleteRecord(): Promise<void>;
 };
@@ -37,6 +38,8 @@ export function useRecordEditor(draft: RecordDraft): RecordEditor {
     draft,
   );
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  // Validation is asynchronous, so both presses of a double tap can reach `saveValues` before the next render.
+  const isSavedRef = useRef(false);
   const [isClosing, setIsClosing] = useState(false);
 
   const storeValues = useEffectEvent((values: RecordForm) =>
@@ -58,26 +61,38 @@ export function useRecordEditor(draft: RecordDraft): RecordEditor {
     showSuccess(message);
   }
 
-  function showSaveError(error: SaveRecordError): void {
-    if (error.type === 'photosInProgress' || error.type === 'databaseFailed')
-      return session.reportSaveProblem(error.type);
-    // The form has validated the text, so the error concerns the photos at the top.
-    services.haptics.playHaptic('error');
+  function scrollToPhotos(): void {
     scrollRef.current?.scrollTo({ y: 0 });
   }
 
+  function showSaveError(error: SaveRecordError): void {
+    if (error.type === 'photosInProgress' || error.type === 'databaseFailed')
+      return session.reportSaveProblem(error.type);
+    // The form has validated the text, so the error concerns the photos.
+    services.haptics.playHaptic('error');
+    scrollToPhotos();
+  }
+
+  function showTextErrors(errors: FieldErrors<RecordForm>): void {
+    services.haptics.playHaptic('error');
+    const isInBillFields =
+      errors.claimItemName || (errors.claimAmountText && form.getValues('timePoint') === 'postBilling');
+    // The message under one of the last fields lengthens the content, so the scroll waits for its layout.
+    if (!isInBillFields) requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
+  }
+
   function saveValues(values: RecordForm): void {
+    if (isSavedRef.current) return;
     if (session.hasPhotosInProgress) return session.reportSaveProblem('photosInProgress');
-    saveRecordDraft(services, { ...draft, form: values }).match(
-      () => closeEditor(t('recordEditor.saved')),
-      showSaveError,
-    );
+    const result = saveRecordDraft(services, { ...draft, form: values });
+    isSavedRef.current = result.isOk();
+    result.match(() => closeEditor(t('recordEditor.saved')), showSaveError);
   }
 
   async function saveRecord(): Promise<void> {
     // `handleSubmit` focuses the first invalid field, and only a change of focus scrolls a field into view.
     Keyboard.dismiss();
-    await form.handleSubmit(saveValues, () => services.haptics.playHaptic('error'))();
+    await form.handleSubmit(saveValues, showTextErrors)();
   }
 
   async function deleteRecord(): Promise<void> {
@@ -94,5 +109,5 @@ export function useRecordEditor(draft: RecordDraft): RecordEditor {
     );
   }
 
-  return { form, session, scrollRef, isClosing, saveRecord, deleteRecord };
+  return { form, session, scrollRef, isClosing, scrollToPhotos, saveRecord, deleteRecord };
 }
