@@ -6,6 +6,7 @@ import { insertRecord } from '@/database/records';
 import { listRooms } from '@/database/rooms';
 import { runInTransaction, type DatabaseError } from '@/database/transaction';
 import { createBlankRecord, type RecordLocation } from '@/domain/condition-record';
+import { getImportDraftKey } from '@/domain/draft-key';
 import type { DraftPhoto } from '@/domain/photo';
 import { MAX_IMPORT_PHOTO_COUNT, sortByCaptureTime, splitIntoRecords } from '@/domain/photo-import';
 import type { Room } from '@/domain/room';
@@ -16,10 +17,6 @@ import type { Services } from '@/services/services';
 
 /** The photos that are imported but not yet assigned to a room. */
 export type ImportDraft = { photos: DraftPhoto[]; duplicatePhotoIds: string[]; rooms: Room[] };
-
-function getImportDraftKey(residenceId: string): string {
-  return `photo-import:${residenceId}`;
-}
 
 export function loadImportDraft({ database }: Services, residenceId: string): ImportDraft {
   const draftKey = getImportDraftKey(residenceId);

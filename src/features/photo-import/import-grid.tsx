@@ -133,7 +133,7 @@ function DayHeader({ date, isSelected, onToggle }: DayHeaderProps): ReactElement
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  content: { paddingHorizontal: spacing.md, paddingBottom: spacing.lg },
+  content: { paddingLeft: spacing.md, paddingRight: spacing.md, paddingBottom: spacing.lg },
   photoRow: { flexDirection: 'row' },
   cell: { width: `${100 / COLUMN_COUNT}%`, padding: 1 },
   dayHeader: {

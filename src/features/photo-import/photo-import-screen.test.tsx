@@ -14,7 +14,10 @@ const createLibraryPhoto = (takenAt) => ({
 });
 const createMoveInPhotos = (count) =>
   Array.from({ length: count }, (_, index) => createLibraryPhoto(`2023-03-28T10:0${index}:00`));
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
 
 async function openImport(libraryPhotos, prepareDevice = () => {}) {
   const { device, services } = await createTestServices();
