@@ -1,5 +1,3 @@
-import { ResultAsync } from 'neverthrow';
-
 import { BATCH_LIMITS, createBatcher, type RenderedPage } from './batching';
 import { renderDocument, renderPage } from './html/document';
 import type { Page } from './layout/paginate';
@@ -14,8 +12,7 @@ type PrintContext = {
   onPagesPrinted(printedPageCount: number): void;
 };
 
-/** `pdf` never rejects, because nothing awaits it while the next batch is loaded. */
-type PrintJob = { pdf: ResultAsync<Uint8Array, unknown>; pageCount: number };
+type PrintJob = { pdfBytes: Promise<Uint8Array>; pageCount: number };
 
 /**
  * Prints `pages` batch by batch into `merger`, and returns the number of unreadable photos. While the renderer
@@ -31,19 +28,22 @@ export async function printPages(
   let printedPageCount = 0;
 
   function startJob(batch: readonly RenderedPage[]): PrintJob {
-    const pdf = ResultAsync.fromPromise(session.printBatch(renderDocument(batch)), (error) => error);
-    return { pdf, pageCount: batch.length };
+    const pdfBytes = session.printBatch(renderDocument(batch));
+    // A rejection is handled when the job is awaited, which is only after the next batch is loaded.
+    pdfBytes.catch(() => {});
+    return { pdfBytes, pageCount: batch.length };
   }
 
-  /** Waits for the running job, starts `nextBatch`, and then merges the job that ended. */
+  /** Starts `nextBatch` as soon as the running job ends, and then merges that job. */
   async function advancePipeline(nextBatch: readonly RenderedPage[] | null): Promise<void> {
-    const job = runningJob;
-    const pdf = await job?.pdf;
-    if (pdf?.isErr()) throw pdf.error;
+    const previousJob = runningJob;
+    await previousJob?.pdfBytes;
     runningJob = nextBatch === null ? null : startJob(nextBatch);
-    if (job === null || pdf === undefined) return;
+    if (previousJob !== null) await mergeJob(previousJob);
+  }
 
-    const pageCount = await session.runStep(() => merger.appendPdf(pdf.value));
+  async function mergeJob(job: PrintJob): Promise<void> {
+    const pageCount = await session.runStep(async () => merger.appendPdf(await job.pdfBytes));
     // A WebView that fails to load its HTML prints one blank page and reports success.
     if (pageCount < job.pageCount)
       throw new Error(`Batch of ${job.pageCount} pages printed as ${pageCount} pages`);

@@ -38,14 +38,15 @@ async function loadImage(
   const { fileStorage } = services;
   const fullImageUri = fileStorage.getDocumentUri(fileUri);
   if ((fileStorage.getSizeBytes(fullImageUri) ?? 0) === 0) return null;
-  if (resolution === 'full') return readJpeg(fileStorage, fullImageUri);
+  const fullImage = resolution === 'full' ? await readJpeg(fileStorage, fullImageUri) : null;
+  if (fullImage !== null) return fullImage;
 
   const previewUri = getPreviewUri(fileStorage, fileUri);
   const preview = await readJpeg(fileStorage, previewUri);
   if (preview !== null) return preview;
 
   const rebuild = await rebuildPreview(services, fileUri);
-  if (rebuild.isOk()) return readJpeg(fileStorage, previewUri);
+  if (rebuild.isOk()) return fileStorage.readBase64(previewUri);
   // A full disk says nothing about the photo, so the report must not mark it as unreadable.
   if (rebuild.error.type === 'storageFailed') throw new ReportFailure(rebuild.error);
   return null;

@@ -230,6 +230,13 @@ describe('photo files', () => {
     await expectPlaceholder();
   });
 
+  test('a page of the bill falls back to its preview when its full-size file is truncated', async () => {
+    const { services, residence } = fixture;
+    const billPage = addRecord(services, residence, { timePoint: 'postBilling' }).photos[0]!;
+    truncateFile(services.fileStorage.getDocumentUri(billPage.fileUri));
+    expect((await printReport(fixture, { timePoints: ['postBilling'] })).images).toHaveLength(1);
+  });
+
   test('a page of the bill is printed full width from its full-size file', async () => {
     const { device, services, residence } = fixture;
     const billPage = addRecord(services, residence, { timePoint: 'postBilling' }).photos[0]!;
