@@ -47,6 +47,8 @@ module.exports = {
     {
       ...sharedOptions,
       displayName: 'node',
+      // A global lookup is slow in Jest's sandbox, and Drizzle makes many. This speeds up the reliability suite.
+      sandboxInjectedGlobals: ['Object', 'Array'],
       testMatch: ['**/*.test.ts'],
       transform: { [SCRIPT_PATTERN]: createBabelTransform('ios') },
       transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],

@@ -1,4 +1,4 @@
-import { splitIntoBatches } from '@/domain/split-into-batches';
+import { chunkItems } from '@/domain/chunk-items';
 import type { ArchiveEntry } from '@/services/archiver';
 import type { FileStorage } from '@/services/file-storage';
 
@@ -30,7 +30,7 @@ export async function extractEntries<Entry extends ArchiveEntry>(
   entries: readonly Entry[],
   options: ExtractOptions<Entry>,
 ): Promise<void> {
-  for (const batch of splitIntoBatches(entries, ENTRIES_PER_BATCH)) {
+  for (const batch of chunkItems(entries, ENTRIES_PER_BATCH)) {
     if (await extractBatch(services, archiveUri, batch, options)) continue;
     // One damaged entry fails its whole batch.
     for (const entry of batch) {

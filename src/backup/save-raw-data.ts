@@ -6,6 +6,7 @@ import {
   type DatabaseFileServices,
 } from '@/database/database-files';
 import { PHOTO_DIRECTORY } from '@/domain/photo-file';
+import { RAW_FILE_DIRECTORY } from '@/photos/take-shot';
 import type { DeviceServices } from '@/services/device-services';
 
 import { catchTaskErrors, type ArchiveServices, type TaskError, type TaskOptions } from './backup-task';
@@ -18,7 +19,7 @@ import { runInWorkDirectory } from './work-directory';
 /** Raw data has no size limit, so it is split into parts. One part at a time needs free space. */
 export const MAX_PART_BYTES = 1_000_000_000;
 
-const RAW_DATA_DIRECTORIES = [SET_ASIDE_DIRECTORY, PHOTO_DIRECTORY];
+const RAW_DATA_DIRECTORIES = [SET_ASIDE_DIRECTORY, RAW_FILE_DIRECTORY, PHOTO_DIRECTORY];
 
 type RawDataServices = ArchiveServices & DatabaseFileServices & Pick<DeviceServices, 'documentPicker'>;
 

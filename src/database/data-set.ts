@@ -1,8 +1,8 @@
 import { eq, getTableColumns, sql, type Column, type SQL } from 'drizzle-orm';
 import type { SQLiteInsertValue, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
+import { chunkItems } from '@/domain/chunk-items';
 import type { DataSet } from '@/domain/data-set';
-import { splitIntoBatches } from '@/domain/split-into-batches';
 import type { Database } from '@/services/database-driver';
 
 import { recordColumns, toRecordRow } from './records';
@@ -67,5 +67,5 @@ function insertRows<Table extends SQLiteTable>(
   table: Table,
   rows: SQLiteInsertValue<Table>[],
 ): void {
-  for (const batch of splitIntoBatches(rows, ROWS_PER_INSERT)) transaction.insert(table).values(batch).run();
+  for (const batch of chunkItems(rows, ROWS_PER_INSERT)) transaction.insert(table).values(batch).run();
 }

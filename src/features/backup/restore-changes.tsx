@@ -66,7 +66,11 @@ export function RestoreChanges({
   return (
     <>
       <SectionLabel label={t(`backup.changes.${stage}`)} />
-      <FactList facts={[...(hasChanges(summary) ? additionFacts : [noChangeFact]), ...exceptionFacts]} />
+      <FactList
+        facts={
+          hasChanges(summary) ? [...exceptionFacts, ...additionFacts] : [noChangeFact, ...exceptionFacts]
+        }
+      />
     </>
   );
 }

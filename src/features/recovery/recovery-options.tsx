@@ -61,13 +61,18 @@ export function RecoveryOptions({ recovery, error, onRetry }: RecoveryOptionsPro
     );
 
   return (
-    <ScreenBody footer={footer}>
+    // The key scrolls back to the top, where the result of a task appears.
+    <ScreenBody key={task.error?.type ?? rawDataFileNames.join()} footer={footer}>
       <TaskHeading
         type="outcome"
         icon={LifeBuoy}
         title={t('recovery.title')}
         message={t(`recovery.cause.${error.type}`)}
       />
+      {task.error && <TaskErrorBanner error={task.error} />}
+      {rawDataFileNames.length > 0 && (
+        <Banner icon={Check} title={t('recovery.rawData.saved')} message={rawDataFileNames.join('\n')} />
+      )}
       <SectionLabel label={t('recovery.options')} />
       <ListGroup>
         <ListRow
@@ -85,10 +90,6 @@ export function RecoveryOptions({ recovery, error, onRetry }: RecoveryOptionsPro
           onPress={() => void chooseBackup()}
         />
       </ListGroup>
-      {task.error && <TaskErrorBanner error={task.error} />}
-      {rawDataFileNames.length > 0 && (
-        <Banner icon={Check} title={t('recovery.rawData.saved')} message={rawDataFileNames.join('\n')} />
-      )}
       <InlineMessage type="hint" message={t('recovery.keepInstalled')} />
       <AppText selectable variant="caption" color="textSecondary" isCentered numberOfLines={3}>
         {t('recovery.details', { details: String(error.cause) })}

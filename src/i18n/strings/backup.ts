@@ -199,7 +199,7 @@ export const backupStrings = defineStrings({
       never: 'なし',
       changedSince: 'その後の追加・変更',
       sharedAt: '{{time}}に共有画面を表示',
-      shareUnconfirmed: 'ファイルが届いたかは、アプリでは確認できません。',
+      shareUnconfirmed: '届いたかはアプリではわかりません。',
     },
     save: {
       title: 'バックアップを保存',
@@ -227,11 +227,11 @@ export const backupStrings = defineStrings({
     },
     saved: {
       title: 'バックアップを保存しました',
-      message: 'クラウドに保存した場合は、アップロードの完了を保存先でご確認ください。',
+      message: '保存先がクラウドの場合は、\nアップロードの完了をご確認ください。',
     },
     shared: {
       title: '送り先をご確認ください',
-      message: '送信できたかは、アプリでは確認できません。このファイルが届いているかお確かめください。',
+      message: '送信できたかはアプリではわかりません。\nファイルが届いたかお確かめください。',
     },
     unreadable: {
       title_other: '写真{{count}}枚を含められませんでした',
@@ -241,7 +241,7 @@ export const backupStrings = defineStrings({
     restore: {
       title: 'バックアップから復元',
       heading: '記録をこの端末に戻す',
-      message: 'このアプリで保存したZIPファイルを選んでください。別の端末で保存したものも使えます。',
+      message: '保存したZIPファイルを選んでください。\n別の端末で作ったものも使えます。',
       chooseFile: 'ファイルを選ぶ',
       chooseAnotherFile: '別のファイルを選ぶ',
       confirm: '復元する',
@@ -273,13 +273,13 @@ export const backupStrings = defineStrings({
       },
       unreadablePhotoCount: {
         label: '欠落・破損している写真',
-        description: '「写真を読み込めませんでした」と表示されます。',
+        description: '読み込めない写真として表示されます。',
       },
     },
     restored: {
       title: '復元しました',
       message: 'この端末で記録を見られます。',
-      partialMessage: '一部の写真は戻せませんでした。別のバックアップに残っていることがあります。',
+      partialMessage: '一部の写真は戻せませんでした。\n別のバックアップもお試しください。',
       viewRecords: 'ホームへ',
     },
     phase: {
