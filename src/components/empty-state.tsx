@@ -3,8 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './app-text';
-import { Icon } from './icon';
-import { radius, spacing, useColors } from './theme';
+import { IconCircle } from './icon-circle';
+import { spacing } from './theme';
 
 type EmptyStateProps = {
   icon: LucideIcon;
@@ -16,12 +16,9 @@ type EmptyStateProps = {
 
 /** Fills its parent. Put it in a `ScreenBody`, so that it scrolls when the text is large. */
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
-  const colors = useColors();
   return (
     <View style={styles.container}>
-      <View style={[styles.iconCircle, { backgroundColor: colors.muted }]}>
-        <Icon icon={icon} color="textSecondary" size={34} strokeWidth={1.5} />
-      </View>
+      <IconCircle icon={icon} />
       <AppText role="heading" variant="heading" isCentered>
         {title}
       </AppText>
@@ -43,14 +40,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xl,
-  },
-  iconCircle: {
-    width: 80,
-    height: 80,
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginBottom: spacing.sm,
-    borderRadius: radius.round,
   },
   actions: { width: '100%', maxWidth: 320, gap: spacing.sm, marginTop: spacing.lg },
 });

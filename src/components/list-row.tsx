@@ -56,7 +56,7 @@ export function ListRow({
     <AppText
       variant={type === 'picker' ? 'bodyStrong' : 'caption'}
       color={type === 'picker' ? 'text' : 'textSecondary'}
-      style={!isLargeText && styles.value}
+      style={!isLargeText && listRowStyles.value}
     >
       {value}
     </AppText>
@@ -71,11 +71,11 @@ export function ListRow({
         aria-busy={isBusy}
         disabled={isDisabled}
         onPress={isBusy ? undefined : () => onPress()}
-        style={styles.row}
+        style={listRowStyles.row}
         pressedStyle={{ backgroundColor: colors.muted }}
       >
         {icon ? <Icon icon={icon} color={color} /> : leading}
-        <View style={styles.texts}>
+        <View style={listRowStyles.texts}>
           <AppText variant={isStrong ? 'bodyStrong' : 'body'} color={color}>
             {label}
           </AppText>
@@ -113,7 +113,8 @@ function RowAccessory({ type, isChecked }: { type: RowType; isChecked: boolean }
   }
 }
 
-const styles = StyleSheet.create({
+/** Shared with rows that only inform. */
+export const listRowStyles = StyleSheet.create({
   row: {
     minHeight: sizes.listRow,
     flexDirection: 'row',

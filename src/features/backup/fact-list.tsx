@@ -1,11 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
 import { ListGroup } from '@/components/list-group';
-import { sizes, spacing, useColors, useIsLargeText } from '@/components/theme';
+import { listRowStyles } from '@/components/list-row';
+import { useColors, useIsLargeText } from '@/components/theme';
 
 export type Fact = { key: string; icon: LucideIcon; label: string; description?: string; value?: string };
 
@@ -22,9 +23,9 @@ export function FactList({ facts }: { facts: readonly Fact[] }): ReactElement {
           </AppText>
         ) : null;
         return (
-          <View key={key} accessible style={[styles.row, { backgroundColor: colors.surface }]}>
+          <View key={key} accessible style={[listRowStyles.row, { backgroundColor: colors.surface }]}>
             <Icon icon={icon} />
-            <View style={styles.texts}>
+            <View style={listRowStyles.texts}>
               <AppText>{label}</AppText>
               {description ? (
                 <AppText variant="caption" color="textSecondary">
@@ -40,15 +41,3 @@ export function FactList({ facts }: { facts: readonly Fact[] }): ReactElement {
     </ListGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    minHeight: sizes.listRow,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: 14,
-    paddingVertical: 10,
-  },
-  texts: { flex: 1 },
-});

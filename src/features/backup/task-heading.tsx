@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
-import { Icon } from '@/components/icon';
-import { radius, spacing, useColors } from '@/components/theme';
+import { IconCircle } from '@/components/icon-circle';
+import { spacing } from '@/components/theme';
 import { useAnnouncement } from '@/components/use-announcement';
 
 type TaskHeadingProps = {
@@ -17,19 +17,10 @@ type TaskHeadingProps = {
 
 /** The centred icon, title and message at the top of a backup, restore or recovery step. */
 export function TaskHeading({ icon, title, message, type = 'introduction' }: TaskHeadingProps): ReactElement {
-  const colors = useColors();
-  const isSuccess = type === 'success';
   useAnnouncement(type === 'introduction' ? null : title);
   return (
     <View style={styles.heading}>
-      <View style={[styles.iconCircle, { backgroundColor: isSuccess ? colors.primary : colors.muted }]}>
-        <Icon
-          icon={icon}
-          color={isSuccess ? 'onPrimary' : 'text'}
-          size={34}
-          strokeWidth={isSuccess ? 2.5 : 1.5}
-        />
-      </View>
+      <IconCircle icon={icon} isInverted={type === 'success'} />
       <AppText role="heading" variant="subtitle" isCentered>
         {title}
       </AppText>
@@ -47,13 +38,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     paddingTop: spacing.xl,
     paddingBottom: spacing.md,
-  },
-  iconCircle: {
-    width: 80,
-    height: 80,
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginBottom: spacing.sm,
-    borderRadius: radius.round,
   },
 });
