@@ -5,6 +5,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import { inspectPdf } from '../helpers/pdf';
 import { openApp } from './helpers/app-page';
 import { test, type TapCounter } from './helpers/fixtures';
+import { createLibraryFiles, pickLibraryFiles } from './helpers/library-photos';
 import { enterTestBillLines } from './helpers/test-bill';
 
 const SHOT = null;
@@ -85,7 +86,7 @@ test('retaking 60 photos, all linked, takes at most 65 taps', async ({ page, tap
   await photographHome(page, (control) => control.click());
   await waitForImports(page);
 
-  await taps.tap(page.getByRole('tab', { name: 'Before move-out' }));
+  await taps.tap(page.getByRole('radio', { name: 'Before move-out' }));
   await taps.tap(getButton(page, 'Retake move-in photos'));
   for (let shotIndex = 0; shotIndex < 60; shotIndex += 1) await taps.tap(getButton(page, 'Shutter'));
   await leaveSummary(page, taps.tap);
@@ -128,4 +129,39 @@ test('the test bill, with one photo and four links, takes at most 50 taps and to
   await getButton(page, 'Generate PDF').click();
   const pdf = await inspectPdf(await readFile(await (await download).path()));
   expect(pdf.pages[0]?.text).toContain('¥146,300');
+});
+
+test('filing 40 old photos into 8 rooms takes at most 60 taps after the picker closes', async ({
+  page,
+  taps,
+}) => {
+  test.slow();
+  const roomNames = [
+    'Entrance',
+    'Living room',
+    'Kitchen',
+    'Bathroom',
+    'Toilet',
+    'Washroom',
+    'Bedroom',
+    'Balcony',
+  ];
+  await openApp(page, '/?scenario=fresh');
+  await getButton(page, 'Import photos from the library').click();
+  await pickLibraryFiles(page, getButton(page, 'Choose photos'), await createLibraryFiles(40));
+  await expect(getButton(page, 'Select photos')).toBeVisible({ timeout: 120_000 });
+
+  // Each photo is tapped singly, which is the worst case: a long press selects a run of them.
+  for (const [roomIndex, roomName] of roomNames.entries()) {
+    for (let photoNumber = roomIndex * 5 + 1; photoNumber <= roomIndex * 5 + 5; photoNumber += 1) {
+      await taps.tap(page.getByRole('checkbox', { name: `Photo ${photoNumber},` }));
+    }
+    await taps.tap(getButton(page, 'File 5 photos'));
+    await taps.tap(page.getByRole('radio', { name: roomName }));
+  }
+  await taps.tap(getButton(page, 'Done'));
+
+  expect(taps.count).toBeLessThanOrEqual(60);
+  await expect(page.getByText('8 of 8 rooms recorded')).toBeVisible();
+  expect(await countRows(page, "photos WHERE taken_at LIKE '2023-03-28T10:%'")).toBe(40);
 });

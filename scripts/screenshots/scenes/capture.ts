@@ -34,6 +34,17 @@ async function shootUntilText(page: Page, t: TFunction, text: string): Promise<v
   await page.getByText(text).last().waitFor({ timeout: 20_000 });
 }
 
+/** The demo's move-in photos are all landscape, so this takes a portrait one first. */
+async function retakeNewPhoto(page: Page, t: TFunction): Promise<void> {
+  await takeShots(page, t, 2);
+  await pressButton(page, t('common.close'));
+  await pressButton(page, t('common.done'));
+  await page.getByRole('radio', { name: t('terms.timePoint.preMoveOut') }).click();
+  await pressButton(page, t('board.action.startRetake'));
+  await pressButton(page, t('capture.changeRoom', { description: '' }));
+  await page.getByRole('radio', { name: t('terms.roomKind.kitchen') }).click();
+}
+
 async function openDraftCamera(page: Page, t: TFunction): Promise<void> {
   await pressButton(page, t('common.takePhoto'));
   await takeShots(page, t, 2);
@@ -51,7 +62,7 @@ export const scenes: Scene[] = [
   },
   { name: 'date-hint', url: '/capture?scenario=demo&timePoint=moveIn&cameraPhoto=entrance' },
   { name: 'crowded', url: '/capture?scenario=crowded&timePoint=preMoveOut&roomId=room2' },
-  { name: 'retake', url: '/capture?scenario=demo&retakeRecordId=living-in&cameraPhoto=living-move-out' },
+  { name: 'retake', url: MOVE_IN_URL, steps: retakeNewPhoto },
   {
     name: 'retake-landscape',
     url: '/capture?scenario=demo&retakeRecordId=floor-in&cameraPhoto=floor-scratch-move-out',

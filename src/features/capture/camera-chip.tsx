@@ -50,9 +50,17 @@ export function CameraChip({
       aria-label={accessibilityLabel}
       aria-checked={isSelected}
       onPress={pressChip}
-      style={styles.target}
+      style={[styles.target, background !== 'transparent' && styles.spacedTarget]}
     >
-      <View style={[styles.pill, { backgroundColor: colors[isSelected ? 'primary' : background] }]}>
+      <View
+        style={[
+          styles.pill,
+          {
+            backgroundColor: colors[isSelected ? 'primary' : background],
+            borderColor: colors[isSelected ? background : 'transparent'],
+          },
+        ]}
+      >
         {icon && <Icon icon={icon} color={color} size={14} strokeWidth={2.5} />}
         <AppText variant="label" color={color} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {label}
@@ -86,14 +94,17 @@ export function ChipStrip({ label, isFirstSelected, children }: ChipStripProps):
 
 const styles = StyleSheet.create({
   target: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
+  spacedTarget: { marginHorizontal: 3 },
   pill: {
     minHeight: 36,
+    // Outlines the selected, white pill against a white wall.
+    borderWidth: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: 11,
     borderRadius: radius.round,
   },
-  strip: { flexGrow: 1, justifyContent: 'center', gap: 6, paddingHorizontal: spacing.md },
+  strip: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.sm },
 });

@@ -1,5 +1,4 @@
-import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,6 +20,7 @@ import { PendingCaptureBanner } from './pending-capture-banner';
 import { ShotThumbnail } from './shot-thumbnail';
 import { SHUTTER_SIZE, ShutterBar, type CameraAction } from './shutter-bar';
 import { useCameraSession } from './use-camera-session';
+import { useDeferredClose } from './use-deferred-close';
 import type { Shutter } from './use-shutter';
 import { Viewfinder } from './viewfinder';
 
@@ -35,6 +35,8 @@ export type CameraContent = {
   top?: ReactNode;
   /** Over the bottom edge of the viewfinder. */
   hint?: ReactNode;
+  /** A banner below the hint. */
+  notice?: ReactNode;
   /** The row above the shutter. */
   controls?: ReactNode;
   action?: CameraAction;
@@ -44,7 +46,7 @@ type CameraFrameProps = CameraContent & {
   heading: CameraHeading;
   shutter: Shutter;
   isShutterDisabled?: boolean;
-  onShutter(camera: CameraHandle): void;
+  onShutter(camera: CameraHandle): Promise<unknown>;
   /** Returns true when the shot was removed. */
   onUndo(shot: Shot): boolean;
   /** Offered when the camera cannot be used. */
@@ -59,16 +61,21 @@ export function CameraFrame({ shutter, ...props }: CameraFrameProps): ReactEleme
   const insets = useSafeAreaInsets();
   const viewfinderSize = useViewfinderSize();
   const session = useCameraSession(shutter);
-  const requestClose = useDeferredClose(shutter.isCapturing, props.onClose);
+  const requestClose = useDeferredClose(shutter, props.onClose);
   const cameraRef = useRef<CameraHandle>(null);
+  // A second press can arrive before the render that disables the button.
+  const isCameraBusy = useRef(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { status } = session;
   const lastShot = shutter.shots.at(-1);
   useAnnouncement(lastShot ? t('capture.shotCount', { count: shutter.shots.length }) : null);
 
-  function pressShutter(): void {
-    if (cameraRef.current !== null) props.onShutter(cameraRef.current);
+  async function pressShutter(): Promise<void> {
+    if (cameraRef.current === null || isCameraBusy.current) return;
+    isCameraBusy.current = true;
+    await props.onShutter(cameraRef.current);
+    isCameraBusy.current = false;
   }
 
   function undoShot(shot: Shot): void {
@@ -90,13 +97,26 @@ export function CameraFrame({ shutter, ...props }: CameraFrameProps): ReactEleme
       ) : (
         <>
           <View>
-            <Viewfinder cameraRef={cameraRef} session={session} size={viewfinderSize} isTorchOn={isTorchOn}>
+            <Viewfinder
+              cameraRef={cameraRef}
+              session={session}
+              size={viewfinderSize}
+              isTorchOn={isTorchOn}
+              top={props.top}
+            >
               {props.renderOverlay?.(viewfinderSize)}
             </Viewfinder>
-            <View style={styles.top}>{props.top}</View>
             <View style={styles.bottom}>
               {shutter.error === null ? (
-                <PendingCaptureBanner />
+                <>
+                  {status === 'ready' && (
+                    <View style={[styles.hint, { maxWidth: viewfinderSize.width - spacing.lg }]}>
+                      {props.hint}
+                    </View>
+                  )}
+                  {props.notice}
+                  <PendingCaptureBanner />
+                </>
               ) : (
                 <Banner
                   type="error"
@@ -105,7 +125,6 @@ export function CameraFrame({ shutter, ...props }: CameraFrameProps): ReactEleme
                   onDismiss={shutter.dismissError}
                 />
               )}
-              {status === 'ready' && shutter.error === null && <View style={styles.hint}>{props.hint}</View>}
             </View>
           </View>
           <View style={[styles.controls, { marginBottom: insets.bottom }]}>
@@ -115,7 +134,7 @@ export function CameraFrame({ shutter, ...props }: CameraFrameProps): ReactEleme
               isShutterDisabled={
                 status !== 'ready' || shutter.isCapturing || props.isShutterDisabled === true
               }
-              onShutter={pressShutter}
+              onShutter={() => void pressShutter()}
               action={props.action}
               onDone={requestClose}
             />
@@ -146,19 +165,7 @@ function useViewfinderSize(): Size {
   return { width, height };
 }
 
-/** Returns a function that calls `onClose` once no capture is running, because leaving would cancel it. */
-function useDeferredClose(isCapturing: boolean, onClose: () => void): () => void {
-  const [isRequested, setIsRequested] = useState(false);
-  const close = useEffectEvent(onClose);
-  usePreventRemove(isCapturing, () => setIsRequested(true));
-  useEffect(() => {
-    if (isRequested && !isCapturing) close();
-  }, [isRequested, isCapturing]);
-  return () => setIsRequested(true);
-}
-
 const styles = StyleSheet.create({
-  top: { position: 'absolute', top: spacing.sm, left: 0, right: 0, pointerEvents: 'box-none' },
   bottom: {
     position: 'absolute',
     bottom: spacing.md,
@@ -167,7 +174,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
-  hint: { alignItems: 'center', gap: spacing.xs, pointerEvents: 'box-none' },
+  hint: { alignSelf: 'center', alignItems: 'center', gap: spacing.xs, pointerEvents: 'box-none' },
   controls: { flex: 1, justifyContent: 'space-evenly' },
   controlRow: { minHeight: sizes.touchTarget, justifyContent: 'center' },
 });

@@ -55,7 +55,7 @@ export function CaptureCamera({ flow }: { flow: CaptureFlow }): ReactElement {
           onChangeRoom: plan.rooms.length > 1 ? () => setIsRoomSheetOpen(true) : undefined,
         }}
         shutter={shutter}
-        onShutter={(camera) => void flow.takeShot(camera)}
+        onShutter={flow.takeShot}
         onUndo={flow.undoShot}
         onChoosePhotos={() => router.replace(routes.photoImport())}
         onClose={shutter.shots.length > 0 ? flow.finish : navigateBack}

@@ -2,7 +2,6 @@ import { useLocalSearchParams } from 'expo-router';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Banner } from '@/components/banner';
@@ -37,15 +36,13 @@ export function DraftCameraScreen(): ReactElement {
       heading={{ title, subtitle }}
       shutter={shutter}
       isShutterDisabled={!hasCapacity}
-      hint={
+      notice={
         !hasCapacity && (
-          <View style={styles.banner}>
-            <Banner
-              icon={Images}
-              title={t('capture.draft.limit.title')}
-              message={t('capture.draft.limit.message')}
-            />
-          </View>
+          <Banner
+            icon={Images}
+            title={t('capture.draft.limit.title')}
+            message={t('capture.draft.limit.message')}
+          />
         )
       }
       controls={
@@ -62,12 +59,10 @@ export function DraftCameraScreen(): ReactElement {
         )
       }
       onShutter={(camera) =>
-        void shutter.takeShot(camera, { type: 'draft', residenceId: draft.residenceId, draftKey })
+        shutter.takeShot(camera, { type: 'draft', residenceId: draft.residenceId, draftKey })
       }
       onUndo={shutter.undoShot}
       onClose={navigateBack}
     />
   );
 }
-
-const styles = StyleSheet.create({ banner: { alignSelf: 'stretch' } });

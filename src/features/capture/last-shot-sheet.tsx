@@ -10,14 +10,10 @@ import { Button } from '@/components/button';
 import { Sheet } from '@/components/sheet';
 import { radius, spacing, useColors } from '@/components/theme';
 import { getRecord } from '@/database/records';
-import { getRoom } from '@/database/rooms';
-import type { RecordWithPhotos } from '@/domain/condition-record';
-import type { Room } from '@/domain/room';
 import { useDatabaseQuery } from '@/features/data/use-database-query';
 import { routes } from '@/features/navigation/routes';
 import { Thumbnail } from '@/features/photo-display/thumbnail';
 import { getRecordTitle, getRoomName, joinLabels } from '@/i18n/labels';
-import type { Database } from '@/services/database-driver';
 
 import type { Shot } from './load-shots';
 import { ShotImage } from './shot-image';
@@ -31,9 +27,10 @@ export function LastShotSheet({ shot, onUndo, onClose }: LastShotSheetProps): Re
   const { t } = useTranslation();
   const colors = useColors();
   const { height } = useWindowDimensions();
-  const recordId = shot.status === 'imported' && 'recordId' in shot.photo ? shot.photo.recordId : null;
-  const owner = useDatabaseQuery(['shotRecord', recordId], ({ database }) =>
-    loadRecordWithRoom(database, recordId),
+  const owner = shot.status === 'imported' ? shot.owner : null;
+  const recordId = owner?.record.id ?? null;
+  const photos = useDatabaseQuery(['recordPhotos', recordId], ({ database }) =>
+    recordId === null ? [] : (getRecord(database, recordId)?.photos ?? []),
   );
 
   function editRecord(): void {
@@ -65,9 +62,9 @@ export function LastShotSheet({ shot, onUndo, onClose }: LastShotSheetProps): Re
         contentFit="contain"
         style={[styles.image, { height: height * IMAGE_HEIGHT_FRACTION, backgroundColor: colors.surface }]}
       />
-      {owner !== null && owner.record.photos.length > 1 && (
+      {photos.length > 1 && (
         <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.photos}>
-          {owner.record.photos.map((photo) => (
+          {photos.map((photo) => (
             <Thumbnail key={photo.id} photo={photo} size={52} />
           ))}
         </ScrollView>
@@ -79,20 +76,12 @@ export function LastShotSheet({ shot, onUndo, onClose }: LastShotSheetProps): Re
             : joinLabels(t, [
                 getRoomName(t, owner.room),
                 t(`terms.timePoint.${owner.record.timePoint}`),
-                t('common.photoCount', { count: owner.record.photos.length }),
+                t('common.photoCount', { count: photos.length }),
               ])}
         </AppText>
       )}
     </Sheet>
   );
-}
-
-function loadRecordWithRoom(
-  database: Database,
-  recordId: string | null,
-): { record: RecordWithPhotos; room: Room | null } | null {
-  const record = recordId === null ? null : getRecord(database, recordId);
-  return record && { record, room: record.roomId === null ? null : getRoom(database, record.roomId) };
 }
 
 const styles = StyleSheet.create({

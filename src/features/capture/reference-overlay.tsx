@@ -40,15 +40,18 @@ export function ReferenceCaption({ photo, record, onShootNewDamage }: ReferenceC
   const language = useLanguage();
   const date = photo.takenAt && formatDate(getDatePart(photo.takenAt), language);
   const title = getRecordTitle(t, record);
-  const hasTitle = record.roomPart !== null || record.symptom !== null;
-  useAnnouncement(hasTitle ? title : null);
+  useAnnouncement(title);
   return (
     <View style={styles.caption}>
-      <View style={styles.labels}>
-        <PhotoLabel timePoint="moveIn" label={joinLabels(t, [t('terms.timePoint.moveIn'), date])} />
-        {hasTitle && <PhotoLabel label={title} />}
+      <View style={styles.firstRow}>
+        <PhotoLabel label={title} style={styles.title} />
+        <CameraChip label={t('capture.newDamage')} icon={Plus} onPress={onShootNewDamage} />
       </View>
-      <CameraChip label={t('capture.newDamage')} icon={Plus} onPress={onShootNewDamage} />
+      <PhotoLabel
+        timePoint="moveIn"
+        label={joinLabels(t, [t('terms.timePoint.moveIn'), date])}
+        style={styles.date}
+      />
     </View>
   );
 }
@@ -61,18 +64,14 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     pointerEvents: 'none',
   },
-  caption: {
+  caption: { paddingHorizontal: spacing.md, pointerEvents: 'box-none' },
+  firstRow: {
     flexDirection: 'row',
-    alignItems: 'flex-start',
+    alignItems: 'center',
+    justifyContent: 'space-between',
     gap: spacing.sm,
-    paddingHorizontal: spacing.md,
     pointerEvents: 'box-none',
   },
-  labels: {
-    flex: 1,
-    alignItems: 'flex-start',
-    gap: spacing.xs,
-    paddingTop: spacing.xs,
-    pointerEvents: 'none',
-  },
+  title: { flexShrink: 1 },
+  date: { alignSelf: 'flex-start' },
 });

@@ -90,7 +90,8 @@ export function useCaptureFlow(
 
   async function takeLabelledShot(camera: CameraHandle): Promise<void> {
     // The label resets at the press, so that a choice made during the capture applies to the next shot.
-    const nextLabel = getLabelAfterShot(label);
+    // A failed shot restores it, unless the user has replaced this very object since.
+    const nextLabel = { ...getLabelAfterShot(label) };
     setLabel(nextLabel);
     const isTaken = await shutter.takeShot(
       camera,

@@ -1,7 +1,6 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/banner';
 import { PhotoLabel } from '@/components/photo-label';
@@ -44,6 +43,13 @@ export function useRetakeContent(flow: CaptureFlow): CameraContent | null {
       />
     ),
     hint: <RetakeHint flow={flow} details={details} />,
+    notice: isFileMissing && (
+      <Banner
+        icon={ImageOff}
+        title={t('capture.missingReference.title')}
+        message={t('capture.missingReference.message')}
+      />
+    ),
     controls: !isFileMissing && <OpacitySlider percent={opacityPercent} onChange={setOpacityPercent} />,
     action: {
       label: t('capture.skip'),
@@ -66,15 +72,7 @@ function RetakeHint({ flow, details }: { flow: CaptureFlow; details: ReferenceDe
   return (
     <>
       {roomMessage !== null && <PhotoLabel timePoint="preMoveOut" label={roomMessage} />}
-      {details.isFileMissing ? (
-        <View style={styles.banner}>
-          <Banner
-            icon={ImageOff}
-            title={t('capture.missingReference.title')}
-            message={t('capture.missingReference.message')}
-          />
-        </View>
-      ) : (
+      {!details.isFileMissing && (
         <PhotoLabel label={t(isLandscape(details.photo) ? 'capture.hint.landscape' : 'capture.hint.align')} />
       )}
     </>
@@ -90,5 +88,3 @@ function loadReferenceDetails(
   if (photo === null || record === null) return null;
   return { photo, record, isFileMissing: getPhotoFileStatus(fileStorage, photo.fileUri) === 'missing' };
 }
-
-const styles = StyleSheet.create({ banner: { alignSelf: 'stretch' } });

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { useFeedback } from '@/components/use-feedback';
 import type { CaptureDestination } from '@/domain/capture-destination';
@@ -20,7 +20,7 @@ export type Shutter = {
   error: ShotError | null;
   timeoutCount: number;
   dismissError(): void;
-  /** Resolves with true when the photo was taken. */
+  /** Resolves with true when the photo was taken. The camera accepts one call at a time. */
   takeShot(camera: CameraHandle, destination: CaptureDestination): Promise<boolean>;
   /** Returns true when the shot was removed. */
   undoShot(shot: Shot): boolean;
@@ -33,15 +33,11 @@ export function useShutter(): Shutter {
   const [isCapturing, setIsCapturing] = useState(false);
   const [error, setError] = useState<ShotError | null>(null);
   const [timeoutCount, setTimeoutCount] = useState(0);
-  // A second press can arrive before the render that disables the button.
-  const isCameraBusy = useRef(false);
   const shots = useDatabaseQuery(['shots', takenShots.map(({ photoId }) => photoId)], () =>
     loadShots(services, takenShots),
   );
 
   async function releaseShutter(camera: CameraHandle, destination: CaptureDestination): Promise<boolean> {
-    if (isCameraBusy.current) return false;
-
     function addShot(photoId: string): void {
       setTakenShots((earlierShots) => [...earlierShots, { photoId, destination }]);
       setError(null);
@@ -53,12 +49,11 @@ export function useShutter(): Shutter {
       if (shotError.type === 'timedOut') setTimeoutCount((count) => count + 1);
     }
 
-    isCameraBusy.current = true;
     setIsCapturing(true);
     setError(null);
     services.haptics.playHaptic('shutter');
     const result = await takeShot(services, { camera, destination, onLateShot: addShot });
-    isCameraBusy.current = false;
+
     setIsCapturing(false);
     return result.andTee(addShot).orTee(showError).isOk();
   }

@@ -28,9 +28,18 @@ type ViewfinderProps = {
   isTorchOn: boolean;
   /** Covers exactly the live image. */
   children?: ReactNode;
+  /** Over the top edge. */
+  top?: ReactNode;
 };
 
-export function Viewfinder({ cameraRef, session, size, isTorchOn, children }: ViewfinderProps): ReactElement {
+export function Viewfinder({
+  cameraRef,
+  session,
+  size,
+  isTorchOn,
+  children,
+  top,
+}: ViewfinderProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const { camera } = useServices();
@@ -47,9 +56,9 @@ export function Viewfinder({ cameraRef, session, size, isTorchOn, children }: Vi
     .onChange(({ scaleChange }) => changeZoom(Math.log2(scaleChange) * ZOOM_PER_PINCH_DOUBLING));
 
   return (
-    <>
+    <View style={[styles.container, size]}>
       <GestureDetector gesture={pinchGesture}>
-        <View collapsable={false} style={[styles.frame, size, { backgroundColor: colors.surface }]}>
+        <View collapsable={false} style={[styles.frame, { backgroundColor: colors.surface }]}>
           {(status === 'starting' || status === 'ready') && (
             <camera.View
               key={session.viewKey}
@@ -74,6 +83,7 @@ export function Viewfinder({ cameraRef, session, size, isTorchOn, children }: Vi
           )}
         </View>
       </GestureDetector>
+      <View style={styles.top}>{top}</View>
       {status === 'ready' && (
         <View style={[styles.zoomButtons, { backgroundColor: colors.scrim }]}>
           <IconButton
@@ -94,16 +104,18 @@ export function Viewfinder({ cameraRef, session, size, isTorchOn, children }: Vi
           />
         </View>
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { alignSelf: 'center', justifyContent: 'center', overflow: 'hidden' },
+  container: { alignSelf: 'center' },
+  frame: { flex: 1, justifyContent: 'center', overflow: 'hidden' },
+  top: { position: 'absolute', top: spacing.sm, left: 0, right: 0, pointerEvents: 'box-none' },
   zoomButtons: {
     position: 'absolute',
     right: spacing.md,
-    bottom: '24%',
+    bottom: '30%',
     gap: spacing.sm,
     borderRadius: radius.round,
   },

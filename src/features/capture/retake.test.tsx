@@ -1,0 +1,155 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+import type { ReactTestInstance } from 'react-test-renderer';
+
+import { listLinksOfResidence } from '@/database/record-links';
+import { listRecords } from '@/database/records';
+import type { RecordWithPhotos } from '@/domain/condition-record';
+
+import { addRecord, addResidence } from '../../../test/helpers/builders';
+import { pressControl, pressShutter } from '../../../test/helpers/camera';
+import { advanceTime, renderApp, restartApp, waitForToast } from '../../../test/helpers/render-app';
+import { createTestServices, type TestServices } from '../../../test/helpers/test-services';
+
+const RETAKE_URL = '/capture?timePoint=preMoveOut';
+
+let context: TestServices;
+let home: ReturnType<typeof addResidence>;
+let entrance: RecordWithPhotos;
+let living: RecordWithPhotos;
+
+beforeEach(async () => {
+  context = await createTestServices();
+  home = addResidence(context.services);
+  entrance = addRecord(context.services, home.rooms.entrance, { roomPart: 'floor', photos: [{}, {}] });
+  living = addRecord(context.services, home.rooms.living, { photos: [{ width: 90, height: 120 }] });
+});
+
+async function openRetake(url = RETAKE_URL): Promise<void> {
+  await renderApp({ device: context.device, url });
+}
+
+function listRetakeRecords(): RecordWithPhotos[] {
+  return listRecords(context.services.database, { residenceId: home.residence.id, timePoint: 'preMoveOut' });
+}
+
+function listReferenceIds(): (string | null)[][] {
+  return listRetakeRecords().map((record) => record.photos.map((photo) => photo.referencePhotoId));
+}
+
+function findOverlay(): Promise<ReactTestInstance> {
+  return screen.findByTestId('reference-overlay', { includeHiddenElements: true });
+}
+
+test('the shutter alone retakes every photo, room by room, while the imports are still running', async () => {
+  context.device.imageProcessor.delayMs = 1000;
+  await openRetake();
+
+  await pressShutter(3);
+  await advanceTime(3000);
+
+  expect(listReferenceIds()).toEqual([entrance, living].map(({ photos }) => photos.map(({ id }) => id)));
+});
+
+test('a room with no move-in photo falls back to continuous capture', async () => {
+  await openRetake();
+
+  await pressShutter(3);
+
+  expect(screen.getByText(/^No move-in photo here/)).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Next room: Bathroom' })).toBeVisible();
+});
+
+test('a landscape reference is rotated', async () => {
+  await openRetake();
+
+  const [imageFrame] = (await findOverlay()).findAll((node) => typeof node.type === 'string').slice(1);
+
+  expect(imageFrame).toHaveStyle({ width: 520, height: 390, transform: [{ rotate: '90deg' }] });
+});
+
+test('a screen reader adjusts the opacity of the overlay', async () => {
+  await openRetake();
+
+  fireEvent(screen.getByRole('slider'), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+
+  expect(await findOverlay()).toHaveStyle({ opacity: 0.55 });
+});
+
+test('a skip is remembered after a restart', async () => {
+  await openRetake();
+  await pressControl('button', 'Skip');
+
+  await restartApp(context.device, RETAKE_URL);
+
+  expect(screen.getByText('Before move-out · retake 2/2')).toBeVisible();
+});
+
+test('the summary revisits a skipped photo', async () => {
+  await openRetake();
+  await pressControl('button', 'Skip');
+  await pressShutter();
+  await pressControl('button', 'Close');
+
+  await pressControl('button', 'Revisit skipped photos, 1 photo');
+  await pressShutter();
+
+  expect(listReferenceIds()).toEqual([[entrance.photos[1]?.id, entrance.photos[0]?.id]]);
+});
+
+test('undo returns to the reference of the removed shot, also in the previous room', async () => {
+  await openRetake();
+  await pressShutter(2);
+
+  await pressControl('button', /^Last photo/);
+  await pressControl('button', 'Undo last shot');
+
+  expect(screen.getByRole('button', { name: /^Change room: Entrance.*retake 2\/2$/ })).toBeVisible();
+});
+
+test('new damage makes an unlinked record and leaves the retake where it was', async () => {
+  await openRetake();
+
+  await pressControl('button', 'New damage');
+  await pressControl('radio', 'Dirt');
+  await pressShutter();
+  await pressControl('button', 'Back to Retake');
+
+  expect(listRetakeRecords()).toMatchObject([{ symptom: 'dirt', roomId: home.rooms.entrance.id }]);
+  expect(listLinksOfResidence(context.services.database, home.residence.id)).toEqual([]);
+  expect(screen.getByText('Before move-out · retake 1/2')).toBeVisible();
+});
+
+test('a missing reference photo is reported and can still be retaken', async () => {
+  const { fileStorage } = context.device;
+  fileStorage.deleteFile(fileStorage.getDocumentUri(entrance.photos[0]?.fileUri ?? ''));
+  await openRetake();
+  expect(screen.getByText('The move-in photo could not be loaded')).toBeVisible();
+
+  await pressShutter();
+
+  expect(listReferenceIds()).toEqual([[entrance.photos[0]?.id]]);
+});
+
+test('a single retake leaves the camera after the last photo of its record', async () => {
+  await openRetake(`/capture?retakeRecordId=${living.id}`);
+
+  await pressShutter();
+
+  await waitForToast(context.device, 'Retake saved');
+  expect(screen).toHavePathname('/');
+  expect(listReferenceIds()).toEqual([[living.photos[0]?.id]]);
+});
+
+test('a single retake of a record with no photo opens the editor', async () => {
+  const memo = addRecord(context.services, home.rooms.bath, { memo: 'Slow drain', photos: [] });
+
+  await openRetake(`/capture?retakeRecordId=${memo.id}`);
+
+  expect(screen).toHavePathname('/record-editor');
+});
+
+test('a single retake of a deleted record shows a way back', async () => {
+  await openRetake('/capture?retakeRecordId=deleted');
+
+  expect(screen.getByRole('button', { name: 'Go to the Board' })).toBeVisible();
+});
