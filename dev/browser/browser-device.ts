@@ -1,4 +1,4 @@
-import exifr from 'exifr';
+import ExifReader from 'exifreader';
 
 import { parseExifCaptureTime } from '@/domain/capture-time';
 
@@ -44,10 +44,12 @@ function createImageUrl(bytes: Uint8Array): string {
 
 async function readLibraryPhoto(file: File): Promise<LibraryPhoto> {
   const bytes = await readBytes(file);
-  // exifr rejects a format that it does not know; such a file has no capture time.
-  const exif = await exifr
-    .parse(bytes, { pick: ['DateTimeOriginal', 'OffsetTimeOriginal'], reviveValues: false })
-    .catch(() => null);
+  // ExifReader rejects a format that it does not know; such a file has no capture time.
+  const tags = await ExifReader.load(file).catch(() => null);
+  const exif = {
+    DateTimeOriginal: tags?.DateTimeOriginal?.description,
+    OffsetTimeOriginal: tags?.OffsetTimeOriginal?.description,
+  };
   return { bytes, fileName: file.name, captureTime: parseExifCaptureTime(exif) };
 }
 
