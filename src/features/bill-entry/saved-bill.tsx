@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
-import Check from 'lucide-react-native/icons/check';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileText from 'lucide-react-native/icons/file-text';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
-import { EmptyState } from '@/components/empty-state';
+import { Icon } from '@/components/icon';
 import { ListGroup } from '@/components/list-group';
 import { ListRow } from '@/components/list-row';
 import { navigateBack } from '@/components/navigate-back';
@@ -28,7 +28,15 @@ export function SavedBill({ form }: { form: BillForm }): ReactElement {
   useAnnouncement(t('billEntry.saved.title'));
   return (
     <ScreenBody footer={<Button label={t('common.done')} onPress={navigateBack} />}>
-      <EmptyState icon={Check} title={t('billEntry.saved.title')} message={t('billEntry.saved.message')} />
+      <View style={styles.confirmation}>
+        <Icon icon={CircleCheck} color="postBilling" size={40} strokeWidth={1.5} />
+        <AppText role="heading" variant="subtitle" isCentered>
+          {t('billEntry.saved.title')}
+        </AppText>
+        <AppText variant="caption" color="textSecondary" isCentered>
+          {t('billEntry.saved.message')}
+        </AppText>
+      </View>
       {listFilledLines(form).length > 0 && (
         <Card background="postBillingTint" style={styles.totalCard}>
           <BillTotal form={form} variant="display" />
@@ -58,4 +66,7 @@ export function SavedBill({ form }: { form: BillForm }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ totalCard: { gap: spacing.xs } });
+const styles = StyleSheet.create({
+  confirmation: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
+  totalCard: { gap: spacing.xs },
+});

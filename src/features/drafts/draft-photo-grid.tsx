@@ -86,7 +86,7 @@ export function DraftPhotoGrid({
         ))}
         <PhotoSourceButtons
           layout={buttonLayout ?? 'row'}
-          isDisabled={remainingCount <= 0 || picker.progress !== null}
+          isDisabled={remainingCount <= 0 || picker.isBusy}
           onTakePhoto={() => void actions.takePhotos(remainingCount)}
           onChoosePhotos={() => void actions.choosePhotos(remainingCount)}
         />

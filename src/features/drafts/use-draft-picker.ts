@@ -8,6 +8,8 @@ import { useServices } from '@/services/services-context';
 type ImportProgress = { processedCount: number; totalCount: number };
 
 export type DraftPicker = {
+  /** True from the opening of the picker, which can take seconds to deliver its files after it closes. */
+  isBusy: boolean;
   /** Null while no photo is being imported. */
   progress: ImportProgress | null;
   problem: PickProblem | null;
@@ -23,12 +25,14 @@ export function useDraftPicker(draftKey: string): DraftPicker {
   const { t } = useTranslation();
   const services = useServices();
   const abortControllerRef = useRef<AbortController | null>(null);
+  const [isBusy, setIsBusy] = useState(false);
   const [progress, setProgress] = useState<ImportProgress | null>(null);
   const [problem, setProblem] = useState<PickProblem | null>(null);
 
   async function pickPhotos(selectionLimit: number): Promise<number> {
     if (abortControllerRef.current !== null) return 0;
     abortControllerRef.current = new AbortController();
+    setIsBusy(true);
     setProblem(null);
     const result = await pickPhotosIntoDraft(services, {
       draftKey,
@@ -37,12 +41,14 @@ export function useDraftPicker(draftKey: string): DraftPicker {
       onProgress: (processedCount, totalCount) => setProgress({ processedCount, totalCount }),
     });
     abortControllerRef.current = null;
+    setIsBusy(false);
     setProgress(null);
     setProblem(getPickProblemMessage(t, result));
     return result.isOk() ? result.value.importedPhotos.length : 0;
   }
 
   return {
+    isBusy,
     progress,
     problem,
     pickPhotos,

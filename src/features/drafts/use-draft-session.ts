@@ -30,7 +30,7 @@ export function useDraftSession<Content>(
     loadDraftPhotos(database, identity.key),
   );
   const [saveProblem, setSaveProblem] = useState<SaveProblem | null>(null);
-  const hasPhotosInProgress = picker.progress !== null || draftPhotos.pendingCaptureCount > 0;
+  const hasPhotosInProgress = picker.isBusy || draftPhotos.pendingCaptureCount > 0;
 
   if (saveProblem === 'photosInProgress' && !hasPhotosInProgress) setSaveProblem(null);
 

@@ -95,6 +95,15 @@ describe('choosing photos', () => {
     expect(screen.getByText(/holds up to 20 photos/)).toBeOnTheScreen();
   });
 
+  test('Save is refused until the picker has delivered its files', async () => {
+    await openNewRecord();
+    await typeText('Memo', 'Stain');
+    fixture.device.photoPicker.queueSelection(new Promise(() => {}));
+    await pressControl('button', 'Choose photos');
+    await pressControl('button', 'Save');
+    expect(screen.getByRole('alert', { name: /not added yet/ })).toBeOnTheScreen();
+  });
+
   test('an import shows its progress', async () => {
     await openNewRecord();
     fixture.device.imageProcessor.delayMs = IMPORT_DELAY_MS;

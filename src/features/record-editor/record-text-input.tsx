@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/app-text';
 import { TextField } from '@/components/text-field';
+import { useIsLargeText } from '@/components/theme';
 import { MAX_MEMO_LENGTH } from '@/domain/condition-record';
 import type { RecordTextErrors, RecordTexts } from '@/domain/record-texts';
 import { getClaimAmountErrorMessage, getTextErrorMessage } from '@/i18n/labels';
@@ -17,12 +18,13 @@ type RecordTextInputProps = Partial<TextFieldProps> & { name: RecordTextName; va
 /** The text field for `name`, with its label, keypad and unit. */
 export function RecordTextInput({ name, ...fieldProps }: RecordTextInputProps): ReactElement {
   const { t } = useTranslation();
+  const labelPosition = useIsLargeText() ? 'above' : 'inside';
   switch (name) {
     case 'claimItemName':
       return (
         <TextField
           label={t('recordEditor.itemName')}
-          labelPosition="inside"
+          labelPosition={labelPosition}
           placeholder={t('recordEditor.itemNamePlaceholder')}
           returnKeyType="done"
           {...fieldProps}
@@ -32,7 +34,7 @@ export function RecordTextInput({ name, ...fieldProps }: RecordTextInputProps): 
       return (
         <TextField
           label={t('terms.claimAmount')}
-          labelPosition="inside"
+          labelPosition={labelPosition}
           placeholder={t('recordEditor.optional')}
           inputMode="numeric"
           trailing={

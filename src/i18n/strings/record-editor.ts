@@ -19,7 +19,7 @@ export const recordEditorStrings = defineStrings({
     undoRemoval: 'Undo',
     unlinkHint_one: 'Saving here removes the link from {{count}} later record.',
     unlinkHint_other: 'Saving here removes the links from {{count}} later records.',
-    memoPlaceholder: 'Memo: where it is, how big, when you noticed it',
+    memoPlaceholder: 'Memo: where, how big, since when',
     itemName: 'Item',
     itemNamePlaceholder: 'As on the bill',
     billedOn: 'Date of the bill',
