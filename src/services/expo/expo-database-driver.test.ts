@@ -1,6 +1,26 @@
 import { expoDatabaseDriver } from './expo-database-driver';
 
 const mockOpenPaths = new Set<string>();
+const mockUnfinalizedSources = new Set<string>();
+
+function mockPrepareStatement(source: string) {
+  function throwIfFailing() {
+    if (source.includes('failing')) throw new Error('database or disk is full');
+  }
+  mockUnfinalizedSources.add(source);
+  return {
+    executeSync() {
+      throwIfFailing();
+      return { changes: 0, lastInsertRowId: 0 };
+    },
+    finalizeSync() {
+      mockUnfinalizedSources.delete(source);
+      throwIfFailing();
+    },
+  };
+}
+
+beforeEach(() => mockUnfinalizedSources.clear());
 
 jest.mock('expo-sqlite', () => {
   const defaultDatabaseDirectory = '/My App/Documents/SQLite';
@@ -9,7 +29,7 @@ jest.mock('expo-sqlite', () => {
     openDatabaseSync(databaseName: string) {
       const databasePath = `${defaultDatabaseDirectory}/${databaseName}`;
       mockOpenPaths.add(databasePath);
-      return { closeSync: () => mockOpenPaths.delete(databasePath) };
+      return { prepareSync: mockPrepareStatement, closeSync: () => mockOpenPaths.delete(databasePath) };
     },
   };
 });
@@ -23,4 +43,16 @@ test('getFileUri is the percent-encoded URI of the file that open opens', () => 
 test('close closes the native connection', () => {
   expoDatabaseDriver.open().close();
   expect(mockOpenPaths.size).toBe(0);
+});
+
+test('a statement is finalized when the next one is prepared', () => {
+  const { database } = expoDatabaseDriver.open();
+  ['first', 'second', 'third'].forEach((source) => database.run(source));
+  expect([...mockUnfinalizedSources]).toEqual(['third']);
+});
+
+test('a failed statement does not fail the next one', () => {
+  const { database } = expoDatabaseDriver.open();
+  expect(() => database.run('failing')).toThrow();
+  expect(() => database.run('rollback')).not.toThrow();
 });
