@@ -80,7 +80,14 @@ const config: ExpoConfig = {
         barcodeScannerEnabled: false,
       },
     ],
-    ['expo-image-picker', { photosPermission: false, microphonePermission: false }],
+    [
+      'expo-image-picker',
+      {
+        // Never shown, because the app requests no library access. App Store Connect requires it (ITMS-90683).
+        photosPermission: englishLocale.ios.NSPhotoLibraryUsageDescription,
+        microphonePermission: false,
+      },
+    ],
     [
       'expo-splash-screen',
       {

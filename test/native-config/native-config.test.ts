@@ -123,10 +123,14 @@ describe('Android', () => {
 });
 
 describe('iOS', () => {
-  test('has no purpose string for the microphone, the location or the photo library', () => {
+  test('has no purpose string for the microphone or the location', () => {
     const purposeKeys = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
     // expo-dev-launcher adds the local network string, and its build phase removes it from release builds.
-    expect(purposeKeys.sort()).toEqual(['NSCameraUsageDescription', 'NSLocalNetworkUsageDescription']);
+    expect(purposeKeys.sort()).toEqual([
+      'NSCameraUsageDescription',
+      'NSLocalNetworkUsageDescription',
+      'NSPhotoLibraryUsageDescription',
+    ]);
   });
 
   test('disables the barcode scanner', () => {
@@ -145,12 +149,13 @@ test.each([
   { locale: englishLocale, expectedName: 'Rental Photo Log', expectedCameraWord: 'camera' },
   { locale: japaneseLocale, expectedName: '入退去フォトログ', expectedCameraWord: 'カメラ' },
 ])(
-  'localizes the app name and the permission text of $expectedName',
+  'localizes the app name and the permission texts of $expectedName',
   ({ locale, expectedName, expectedCameraWord }) => {
     expect(locale).toEqual({
       ios: {
         CFBundleDisplayName: expectedName,
         NSCameraUsageDescription: expect.stringContaining(expectedCameraWord),
+        NSPhotoLibraryUsageDescription: expect.any(String),
       },
       android: { app_name: expectedName },
     });
