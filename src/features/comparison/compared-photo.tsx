@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PhotoLabel } from '@/components/photo-label';
 import { spacing } from '@/components/theme';
+import { clamp } from '@/domain/clamp';
+import { fitImageInFrame } from '@/domain/image-geometry';
 import type { Size } from '@/domain/photo';
 import type { PhotoPair, RecordPhoto } from '@/domain/photo-comparison';
 import type { ZoomBounds } from '@/domain/zoom-transform';
@@ -12,50 +14,54 @@ import type { Zoom } from '@/features/photo-zoom/use-zoom';
 import { ZoomablePhoto } from '@/features/photo-zoom/zoomable-photo';
 import { useLanguage } from '@/i18n/use-language';
 
+/** The width that the label keeps between the edge of a narrow photo and the centre of the viewport. */
+const LABEL_WIDTH = 124;
+
 /** The props of both layouts. `bounds` describes one viewport, which both photos fit and `zoom` applies to. */
 export type PairViewProps = { pair: PhotoPair; zoom: Zoom; bounds: ZoomBounds; shouldShowMarkers: boolean };
 
-type ComparedPhotoProps = { item: RecordPhoto; zoom: Zoom; viewportSize: Size; shouldShowMarkers: boolean };
+type ComparedPhotoProps = {
+  item: RecordPhoto;
+  zoom: Zoom;
+  viewportSize: Size;
+  shouldShowMarkers: boolean;
+  /** Under a slider, the half that starts uncovered. It holds the label, and the message of an unreadable photo. */
+  visibleHalf?: 'left' | 'right';
+};
 
 export function ComparedPhoto({
   item: { record, photo },
   zoom,
   viewportSize,
   shouldShowMarkers,
+  visibleHalf,
 }: ComparedPhotoProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const timePointName = t(`terms.timePoint.${record.timePoint}`);
+  const halfWidth = viewportSize.width / 2;
+  const photoMargin = fitImageInFrame(photo, viewportSize, 'contain').x;
+  const labelInset = spacing.sm + clamp(halfWidth - LABEL_WIDTH, 0, photoMargin);
   return (
-    <ZoomablePhoto
-      key={photo.id}
-      photo={photo}
-      label={getPhotoDescription(t, t(`terms.timePoint.${record.timePoint}`), photo, language)}
-      viewportSize={viewportSize}
-      liveTransform={zoom.liveTransform}
-      shouldShowMarkers={shouldShowMarkers}
-    />
+    <View style={viewportSize}>
+      <ZoomablePhoto
+        key={photo.id}
+        photo={photo}
+        label={getPhotoDescription(t, timePointName, photo, language)}
+        viewportSize={viewportSize}
+        liveTransform={zoom.liveTransform}
+        shouldShowMarkers={shouldShowMarkers}
+        unreadableStyle={
+          visibleHalf && { width: halfWidth, marginLeft: visibleHalf === 'left' ? 0 : halfWidth }
+        }
+      />
+      <PhotoLabel
+        label={timePointName}
+        timePoint={record.timePoint}
+        style={[styles.label, { [visibleHalf ?? 'left']: labelInset }]}
+      />
+    </View>
   );
 }
 
-/** Names the time point in the top left corner of its parent, unless `style` moves it. */
-export function TimePointLabel({
-  item,
-  style,
-}: {
-  item: RecordPhoto;
-  style?: StyleProp<ViewStyle>;
-}): ReactElement {
-  const { t } = useTranslation();
-  const { timePoint } = item.record;
-  return (
-    <PhotoLabel
-      label={t(`terms.timePoint.${timePoint}`)}
-      timePoint={timePoint}
-      style={[styles.label, style]}
-    />
-  );
-}
-
-const styles = StyleSheet.create({
-  label: { position: 'absolute', top: spacing.sm, left: spacing.sm, maxWidth: '90%' },
-});
+const styles = StyleSheet.create({ label: { position: 'absolute', top: spacing.sm, maxWidth: '90%' } });

@@ -15,7 +15,7 @@ import { SliderView } from './slider-view';
 export const COMPARISON_MODES = ['slider', 'sideBySide'] as const;
 export type ComparisonMode = (typeof COMPARISON_MODES)[number];
 
-const CONTROLS_HEIGHT = sizes.touchTarget + spacing.xs;
+const CONTROLS_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
 
 type ComparisonStageProps = {
   pair: PhotoPair;
@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
     height: CONTROLS_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.lg,
   },
   zoomControls: { marginLeft: 'auto' },
 });

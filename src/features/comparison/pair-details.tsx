@@ -13,8 +13,10 @@ import type { RecordWithPhotos } from '@/domain/condition-record';
 import { PAIR_SIDES, type PairSide, type PhotoPair } from '@/domain/photo-comparison';
 import type { TimePoint } from '@/domain/time-point';
 import { formatYen } from '@/i18n/formatters';
-import { getCaptureTimeLabel, getRecordTitle, joinLabels } from '@/i18n/labels';
+import { getCaptureTimeLabel, joinLabels } from '@/i18n/labels';
 import { useLanguage } from '@/i18n/use-language';
+
+import { ExpandableNotes } from './expandable-notes';
 
 type PairDetailsProps = {
   pair: PhotoPair;
@@ -22,10 +24,9 @@ type PairDetailsProps = {
   onChangeSide(side: PairSide): void;
 };
 
-/** The dates and memos of both photos, each a button that changes its photo, then the linked charges. */
+/** The date and memo of each photo, with a button that changes the photo, then the linked charges. */
 export function PairDetails({ pair, charges, onChangeSide }: PairDetailsProps): ReactElement {
   const { t } = useTranslation();
-  const colors = useColors();
   const language = useLanguage();
   const isSameRecord = pair.first.record.id === pair.second.record.id;
 
@@ -34,82 +35,84 @@ export function PairDetails({ pair, charges, onChangeSide }: PairDetailsProps): 
       {PAIR_SIDES.map((side) => {
         const { record, photo } = pair[side];
         const captureTime = getCaptureTimeLabel(t, photo.takenAt, language);
+        const amount = record.claimAmountYen === null ? null : formatYen(record.claimAmountYen);
         // Two photos of one record show its amount and memo once.
-        const notes =
-          side === 'second' && isSameRecord
-            ? ''
-            : joinLabels(t, [getAmountLabel(record), record.claimItemName, record.memo]);
+        const notes = side === 'second' && isSameRecord ? [] : [amount, record.claimItemName, record.memo];
         const labelParts = [
           t(`terms.timePoint.${record.timePoint}`),
           captureTime,
-          notes,
           t(`comparison.changePhoto.${side}`),
         ];
         return (
-          <Touchable
-            key={side}
-            aria-label={labelParts.filter(Boolean).join(t('common.listSeparator'))}
-            onPress={() => onChangeSide(side)}
-            style={{ backgroundColor: colors.surface }}
-            pressedStyle={{ backgroundColor: colors.muted }}
-          >
-            <DetailRow timePoint={record.timePoint} notes={notes}>
-              <AppText variant="caption" color="textSecondary" isNumeric style={styles.shrinkable}>
-                {captureTime}
-              </AppText>
-              <Icon icon={ChevronsUpDown} color="textSecondary" size={16} />
-            </DetailRow>
-          </Touchable>
+          <DetailRow key={`${side}:${record.id}`} notes={joinLabels(t, notes)}>
+            <Touchable
+              aria-label={labelParts.join(t('common.listSeparator'))}
+              onPress={() => onChangeSide(side)}
+            >
+              <Headline timePoint={record.timePoint}>
+                <AppText variant="caption" color="textSecondary" isNumeric style={styles.shrinkable}>
+                  {captureTime}
+                </AppText>
+                <Icon icon={ChevronsUpDown} color="textSecondary" size={16} />
+              </Headline>
+            </Touchable>
+          </DetailRow>
         );
       })}
       {charges.map((charge) => (
-        <View key={charge.id} accessible style={{ backgroundColor: colors.surface }}>
-          <DetailRow
-            timePoint={charge.timePoint}
-            notes={joinLabels(t, [charge.claimItemName, charge.memo]) || getRecordTitle(t, charge)}
-          >
+        <DetailRow key={charge.id} notes={joinLabels(t, [charge.claimItemName, charge.memo])}>
+          <Headline timePoint={charge.timePoint}>
             <AppText variant="bodyStrong" color="postBilling" isNumeric>
               {formatYen(charge.claimAmountYen)}
             </AppText>
-          </DetailRow>
-        </View>
+          </Headline>
+        </DetailRow>
       ))}
     </ListGroup>
   );
 }
 
-function getAmountLabel({ claimAmountYen }: RecordWithPhotos): string | null {
-  return claimAmountYen === null ? null : formatYen(claimAmountYen);
-}
-
-type DetailRowProps = { timePoint: TimePoint; notes: string; children: ReactNode };
-
-function DetailRow({ timePoint, notes, children }: DetailRowProps): ReactElement {
-  const { t } = useTranslation();
+function DetailRow({ notes, children }: { notes: string; children: ReactNode }): ReactElement {
+  const colors = useColors();
   return (
-    <View style={styles.row}>
-      <View style={styles.headline}>
-        <View style={styles.group}>
-          <TimePointDot timePoint={timePoint} />
-          <AppText variant="bodyStrong" style={styles.shrinkable}>
-            {t(`terms.timePoint.${timePoint}`)}
-          </AppText>
-        </View>
-        <View style={[styles.group, styles.indented]}>{children}</View>
-      </View>
+    <View style={[styles.row, { backgroundColor: colors.surface }]}>
+      {children}
       {notes !== '' && (
-        <AppText variant="caption" color="textSecondary" style={styles.indented}>
-          {notes}
-        </AppText>
+        <View style={[styles.notes, styles.indented]}>
+          <ExpandableNotes notes={notes} />
+        </View>
       )}
     </View>
   );
 }
 
+function Headline({ timePoint, children }: { timePoint: TimePoint; children: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.headline}>
+      <View style={styles.group}>
+        <TimePointDot timePoint={timePoint} />
+        <AppText variant="bodyStrong" style={styles.shrinkable}>
+          {t(`terms.timePoint.${timePoint}`)}
+        </AppText>
+      </View>
+      <View style={[styles.group, styles.indented]}>{children}</View>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  row: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: 14, paddingVertical: 10 },
-  headline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  row: { paddingHorizontal: 14 },
+  headline: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingVertical: 11,
+  },
   group: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  notes: { marginTop: -10, paddingBottom: 10, pointerEvents: 'box-none' },
   // Aligns with the text after the dot.
   indented: { paddingLeft: 17 },
   shrinkable: { flexShrink: 1 },

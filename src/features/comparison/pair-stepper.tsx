@@ -2,10 +2,11 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { IconButton } from '@/components/icon-button';
-import { MAX_COMPACT_FONT_SCALE } from '@/components/theme';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '@/components/theme';
 import { useAnnouncement } from '@/components/use-announcement';
 import { listRetakePairs, type PhotoPair } from '@/domain/photo-comparison';
 
@@ -32,20 +33,28 @@ export function PairStepper({ pair, onChange }: PairStepperProps): ReactElement 
       <IconButton
         icon={ChevronLeft}
         label={t('comparison.previousPair')}
-        background="transparent"
+
         isDisabled={!previousPair}
         onPress={() => previousPair && onChange(previousPair)}
       />
-      <AppText aria-label={position} variant="label" isNumeric maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+      <AppText
+        aria-label={position}
+        variant="label"
+        isNumeric
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={styles.position}
+      >
         {`${pairIndex + 1} / ${pairs.length}`}
       </AppText>
       <IconButton
         icon={ChevronRight}
         label={t('comparison.nextPair')}
-        background="transparent"
+
         isDisabled={!nextPair}
         onPress={() => nextPair && onChange(nextPair)}
       />
     </>
   );
 }
+
+const styles = StyleSheet.create({ position: { marginHorizontal: spacing.sm } });

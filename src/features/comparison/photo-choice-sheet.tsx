@@ -49,19 +49,25 @@ export function PhotoChoiceSheet({
                 t('common.photoCount', { count: items.length }),
               ])}
             />
-            <LegendList
-              horizontal
-              data={items}
-              keyExtractor={({ photo }) => photo.id}
-              estimatedItemSize={THUMBNAIL_SIZE + spacing.sm}
-              recycleItems={false}
-              showsHorizontalScrollIndicator={false}
-              style={styles.list}
-              contentContainerStyle={styles.listContent}
-              renderItem={({ item }) => (
-                <PhotoChoice item={item} isSelected={item.photo.id === selectedPhotoId} onSelect={onSelect} />
-              )}
-            />
+            <View style={styles.fullBleed}>
+              <LegendList
+                horizontal
+                data={items}
+                keyExtractor={({ photo }) => photo.id}
+                estimatedItemSize={THUMBNAIL_SIZE + spacing.sm}
+                recycleItems={false}
+                showsHorizontalScrollIndicator={false}
+                style={styles.list}
+                contentContainerStyle={styles.listContent}
+                renderItem={({ item }) => (
+                  <PhotoChoice
+                    item={item}
+                    isSelected={item.photo.id === selectedPhotoId}
+                    onSelect={onSelect}
+                  />
+                )}
+              />
+            </View>
           </Fragment>
         );
       })}
@@ -103,7 +109,8 @@ function PhotoChoice({ item, isSelected, onSelect }: PhotoChoiceProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  list: { height: THUMBNAIL_SIZE + CAPTION_HEIGHT, marginHorizontal: -spacing.lg },
+  fullBleed: { marginHorizontal: -spacing.lg },
+  list: { height: THUMBNAIL_SIZE + CAPTION_HEIGHT },
   listContent: { paddingHorizontal: spacing.lg },
   choice: { width: THUMBNAIL_SIZE + spacing.sm, gap: spacing.xs, paddingRight: spacing.sm },
   checkCircle: { position: 'absolute', top: spacing.xs, left: spacing.xs },

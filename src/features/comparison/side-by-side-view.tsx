@@ -6,7 +6,7 @@ import { PANE_GAP, type PaneDirection } from '@/domain/comparison-layout';
 import { PAIR_SIDES } from '@/domain/photo-comparison';
 import { createZoomGesture } from '@/features/photo-zoom/zoom-gestures';
 
-import { ComparedPhoto, TimePointLabel, type PairViewProps } from './compared-photo';
+import { ComparedPhoto, type PairViewProps } from './compared-photo';
 
 /** Two panes. A gesture on either zooms and pans both. */
 export function SideBySideView({
@@ -27,7 +27,6 @@ export function SideBySideView({
               viewportSize={bounds.viewportSize}
               shouldShowMarkers={shouldShowMarkers}
             />
-            <TimePointLabel item={pair[side]} />
           </View>
         </GestureDetector>
       ))}

@@ -9,7 +9,7 @@ import { Icon } from '@/components/icon';
 import { radius, shadows, sizes, spacing, useColors } from '@/components/theme';
 import { createZoomGesture } from '@/features/photo-zoom/zoom-gestures';
 
-import { ComparedPhoto, TimePointLabel, type PairViewProps } from './compared-photo';
+import { ComparedPhoto, type PairViewProps } from './compared-photo';
 import { createDividerDrag, useDivider, type Divider } from './use-divider';
 
 /** How far a screen reader's swipe moves the divider, as a fraction of the width. */
@@ -33,13 +33,9 @@ export function SliderView({ pair, zoom, bounds, shouldShowMarkers }: PairViewPr
     <View style={[styles.viewport, viewportSize]}>
       <GestureDetector gesture={gesture}>
         <View collapsable={false}>
-          <ComparedPhoto item={pair.second} {...photoProps} />
-          <TimePointLabel item={pair.second} style={styles.secondLabel} />
+          <ComparedPhoto item={pair.second} visibleHalf="right" {...photoProps} />
           <Animated.View style={[styles.clip, { backgroundColor: colors.background }, clipStyle]}>
-            <View style={viewportSize}>
-              <ComparedPhoto item={pair.first} {...photoProps} />
-              <TimePointLabel item={pair.first} />
-            </View>
+            <ComparedPhoto item={pair.first} visibleHalf="left" {...photoProps} />
           </Animated.View>
         </View>
       </GestureDetector>
@@ -92,7 +88,7 @@ function DividerHandle({
 const styles = StyleSheet.create({
   viewport: { overflow: 'hidden' },
   clip: { position: 'absolute', top: 0, bottom: 0, left: 0, overflow: 'hidden' },
-  secondLabel: { left: 'auto', right: spacing.sm },
+
   divider: {
     position: 'absolute',
     top: 0,

@@ -50,15 +50,12 @@ function PhotoViewer({ item, photos, pager, zoom }: PhotoViewerProps): ReactElem
   const [unreadablePhotoIds, setUnreadablePhotoIds] = useState<readonly string[]>([]);
   const isUnreadable = unreadablePhotoIds.includes(photo.id);
 
-  const title =
-    owner === null
-      ? t('photoViewer.title')
-      : joinLabels(t, [getRoomName(t, owner.room), getRecordTitle(t, owner.record)]);
+  const title = owner === null ? t('photoViewer.title') : getRecordTitle(t, owner.record);
   const position =
     photos.length > 1
       ? t('photoViewer.position', { number: pager.pageIndex + 1, total: photos.length })
-      : undefined;
-  useAnnouncement(position ?? null);
+      : null;
+  useAnnouncement(position);
 
   function startEditing(): void {
     setAreMarkersVisible(true);
@@ -70,7 +67,11 @@ function PhotoViewer({ item, photos, pager, zoom }: PhotoViewerProps): ReactElem
 
   return (
     <Screen>
-      <ScreenHeader title={title} subtitle={position} exitType="close">
+      <ScreenHeader
+        title={title}
+        subtitle={joinLabels(t, [position, owner && getRoomName(t, owner.room)])}
+        exitType="close"
+      >
         <SharePhotoButton item={item} isDisabled={isUnreadable} />
       </ScreenHeader>
       <View testID="photo-stage" style={styles.stage} onLayout={onLayout}>

@@ -54,7 +54,7 @@ export function ZoomControls({ zoom, bounds, style }: ZoomControlsProps): ReactE
   }
 
   return (
-    <View style={[styles.pill, { backgroundColor: colors.photoLabel }, style]}>
+    <View style={[styles.pill, { backgroundColor: colors.surface }, style]}>
       {isZoomed &&
         DIRECTIONS.map((direction) => (
           <IconButton

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { fitImageInFrame } from '@/domain/image-geometry';
@@ -17,6 +17,8 @@ type ZoomablePhotoProps = {
   viewportSize: Size;
   liveTransform: SharedValue<ZoomTransform>;
   shouldShowMarkers: boolean;
+  /** Confines the unreadable tile to a part of the viewport. */
+  unreadableStyle?: StyleProp<ViewStyle>;
   onUnreadable?(): void;
 };
 
@@ -27,6 +29,7 @@ export function ZoomablePhoto({
   viewportSize,
   liveTransform,
   shouldShowMarkers,
+  unreadableStyle,
   onUnreadable,
 }: ZoomablePhotoProps): ReactElement {
   const [isUnreadable, setIsUnreadable] = useState(false);
@@ -43,7 +46,7 @@ export function ZoomablePhoto({
 
   if (isUnreadable) {
     return (
-      <View style={viewportSize}>
+      <View style={[viewportSize, unreadableStyle]}>
         <UnreadablePhoto />
       </View>
     );

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
@@ -10,6 +10,9 @@ import type { RecordWithPhotos } from '@/domain/condition-record';
 import type { TimePoint } from '@/domain/time-point';
 
 import { getFollowUpAction } from './follow-up-action';
+
+/** Below this width, the Japanese label for Retake would wrap its last character. */
+const NARROW_WINDOW_WIDTH = 360;
 
 type FollowUpButtonProps = {
   earlierRecord: RecordWithPhotos;
@@ -27,6 +30,7 @@ export function FollowUpButton({
   style,
 }: FollowUpButtonProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const { icon, label, accessibilityLabel, route } = getFollowUpAction(t, earlierRecord, timePoint);
   return (
     <Touchable
@@ -36,11 +40,20 @@ export function FollowUpButton({
       style={[styles.button, style]}
     >
       <Icon icon={icon} color="textSecondary" size={18} />
-      <AppText variant="chip" color="textSecondary" isCentered maxFontSizeMultiplier={1}>
+      <AppText
+        variant="chip"
+        color="textSecondary"
+        isCentered
+        maxFontSizeMultiplier={1}
+        style={isNarrow && styles.narrowLabel}
+      >
         {label}
       </AppText>
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({ button: { alignItems: 'center', justifyContent: 'center', gap: 2 } });
+const styles = StyleSheet.create({
+  button: { alignItems: 'center', justifyContent: 'center', gap: 2 },
+  narrowLabel: { fontSize: 10.5 },
+});

@@ -3,8 +3,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/components/theme';
+import type { RecordWithPhotos } from '@/domain/condition-record';
+import type { RoomRow } from '@/domain/room-rows';
 import type { RecordSelection } from '@/features/record-selection/use-record-selection';
 
+import { ChargeCard } from './charge-card';
 import { ColumnHeadings } from './column-headings';
 import type { RoomDetail } from './load-room-detail';
 import { SpotCard } from './spot-card';
@@ -27,16 +30,26 @@ export function RoomRowList({ detail, selection }: RoomRowListProps): ReactEleme
         style={styles.list}
         renderItem={({ item: row }) => (
           <View style={styles.row}>
-            {row.type === 'spot' ? (
-              <SpotCard row={row} selection={selection} />
-            ) : (
-              <UnlinkedCards row={row} selection={selection} />
-            )}
+            <RoomRowContent row={row} selection={selection} />
           </View>
         )}
       />
     </>
   );
+}
+
+function RoomRowContent({
+  row,
+  selection,
+}: {
+  row: RoomRow<RecordWithPhotos>;
+  selection: RecordSelection;
+}): ReactElement {
+  if (row.type === 'unlinked') return <UnlinkedCards row={row} selection={selection} />;
+  const { firstRecord } = row.spot;
+  if (firstRecord.timePoint === 'postBilling')
+    return <ChargeCard charge={firstRecord} selection={selection} />;
+  return <SpotCard row={row} selection={selection} />;
 }
 
 const styles = StyleSheet.create({

@@ -28,10 +28,20 @@ import { RoomRowList } from './room-row-list';
 export function RoomScreen(): ReactElement {
   const roomId = parseRoomParameter(useLocalSearchParams<{ roomId: string }>().roomId);
   const detail = useDatabaseQuery(['roomDetail', roomId], (services) => loadRoomDetail(services, roomId));
-  return detail === null ? <NotFoundScreen /> : <RoomContent detail={detail} />;
+  // A room that the user deletes here stays visible while the screen slides away.
+  const [deletedDetail, setDeletedDetail] = useState<RoomDetail | null>(null);
+  const shownDetail = detail ?? deletedDetail;
+
+  function leaveDeletedRoom(): void {
+    setDeletedDetail(shownDetail);
+    navigateBack();
+  }
+
+  if (shownDetail === null) return <NotFoundScreen />;
+  return <RoomContent detail={shownDetail} onRoomDeleted={leaveDeletedRoom} />;
 }
 
-function RoomContent({ detail }: { detail: RoomDetail }): ReactElement {
+function RoomContent({ detail, onRoomDeleted }: { detail: RoomDetail; onRoomDeleted(): void }): ReactElement {
   const { t } = useTranslation();
   const selection = useRecordSelection();
   const deleteRoom = useDeleteRoom();
@@ -41,7 +51,7 @@ function RoomContent({ detail }: { detail: RoomDetail }): ReactElement {
   const hasMenu = !selection.isActive && (room !== null || rows.length > 0);
 
   async function deleteRoomAndLeave(): Promise<void> {
-    if (room !== null && (await deleteRoom(room))) navigateBack();
+    if (room !== null && (await deleteRoom(room))) onRoomDeleted();
   }
 
   return (

@@ -85,8 +85,15 @@ function SpotCells({
   }
 
   const earlierRecord = findLatestRecordBefore(spot, timePoint);
-  if (earlierRecord === null)
-    return <View style={[columnStyles.tile, { backgroundColor: colors.background }]} />;
+  if (earlierRecord === null) {
+    return (
+      <View style={[columnStyles.tile, { backgroundColor: colors.background }]}>
+        <AppText variant="chip" color="textSecondary" maxFontSizeMultiplier={1} style={styles.noLink}>
+          {t('room.noLink')}
+        </AppText>
+      </View>
+    );
+  }
   return (
     <FollowUpButton
       earlierRecord={earlierRecord}
@@ -136,5 +143,6 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.sm,
     paddingRight: spacing.xs,
   },
+  noLink: { fontWeight: '400' },
   emptyTile: { borderWidth: 1, borderStyle: 'dashed' },
 });

@@ -32,12 +32,12 @@ export function UnlinkedCards({ row, selection }: UnlinkedCardsProps): ReactElem
           </AppText>
         </View>
       )}
-      <View style={[columnStyles.columns, styles.columns]}>
+      <View testID="unlinked-row" style={[columnStyles.columns, styles.columns]}>
         {TIME_POINTS.map((timePoint, columnIndex) => {
           const record = row.records[timePoint];
           const nextTimePoint = TIME_POINTS[columnIndex + 1];
           return (
-            <View key={timePoint} testID={`unlinked-${timePoint}`} style={columnStyles.column}>
+            <View key={timePoint} testID="unlinked-column" style={columnStyles.column}>
               {record && (
                 <Card style={styles.card}>
                   <RecordCell record={record} selection={selection} shouldShowTitle isUnlinked />
@@ -67,8 +67,6 @@ const styles = StyleSheet.create({
   },
   columns: { paddingHorizontal: COLUMN_INSET },
   card: {
-    flexGrow: 1,
-    justifyContent: 'space-between',
     gap: 6,
     padding: spacing.xs,
     borderRadius: radius.thumbnail + spacing.xs,

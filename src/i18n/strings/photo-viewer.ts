@@ -45,7 +45,7 @@ export const photoViewerStrings = defineStrings({
     zoomIn: '拡大',
     zoomOut: '縮小',
     pan: { left: '左側を表示', up: '上側を表示', down: '下側を表示', right: '右側を表示' },
-    unreadableHint: '記録の編集で差し替えるか、バックアップから復元できます。',
+    unreadableHint: '記録を開いて写真を差し替えるか、\nバックアップから復元してください。',
     share: '写真を共有',
     shareFailed: '写真を共有できませんでした',
     markerCount_other: '印{{count}}個',
