@@ -10,6 +10,7 @@ import type { FileStorage } from '@/services/file-storage';
 import type { Services } from '@/services/services';
 
 import type { ArchiveServices, TaskOptions } from './backup-task';
+import { MAX_BATCH_COUNT } from './extract-entries';
 import { checkFreeSpace, checkLimits, type FreeSpaceError, type LimitError } from './limits';
 import { FORMAT_NAME, FORMAT_VERSION, MANIFEST_FILE_NAME, type Manifest } from './manifest';
 import { createPhotosCsv, PHOTOS_CSV_FILE_NAME } from './photos-csv';
@@ -88,7 +89,10 @@ async function createArchiveUnderMutex(
     // `photos.csv` does not exist yet, so it is assumed to be as large as the manifest.
     archiveBytes: estimatePhotoArchiveBytes(fileStorage, fileUris) + 2 * manifestBytes.length,
   };
-  const precheck = checkLimits(size).andThen(() => checkFreeSpace(fileStorage, size.archiveBytes));
+  const verificationBatchBytes = size.archiveBytes / MAX_BATCH_COUNT;
+  const precheck = checkLimits(size).andThen(() =>
+    checkFreeSpace(fileStorage, size.archiveBytes + verificationBatchBytes),
+  );
   if (precheck.isErr()) return err(precheck.error);
 
   const intactFileUris = await findIntactFiles(fileStorage, fileUris, options);

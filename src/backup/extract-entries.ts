@@ -3,10 +3,12 @@ import type { ArchiveEntry } from '@/services/archiver';
 import type { FileStorage } from '@/services/file-storage';
 
 import { throwIfAborted, type ArchiveServices } from './backup-task';
+import { sumSizeBytes } from './limits';
 import { runInWorkDirectory } from './work-directory';
 
-/** Bounds the temporary space to about 50 MB, whatever the size of the archive. */
-const ENTRIES_PER_BATCH = 50;
+// Batches bound the temporary space. Each one rereads the archive's index, so their count is bounded too.
+const MIN_ENTRIES_PER_BATCH = 50;
+export const MAX_BATCH_COUNT = 20;
 
 type ExtractOptions<Entry> = {
   signal: AbortSignal;
@@ -30,13 +32,25 @@ export async function extractEntries<Entry extends ArchiveEntry>(
   entries: readonly Entry[],
   options: ExtractOptions<Entry>,
 ): Promise<void> {
-  for (const batch of chunkItems(entries, ENTRIES_PER_BATCH)) {
-    if (await extractBatch(services, archiveUri, batch, options)) continue;
-    // One damaged entry fails its whole batch.
-    for (const entry of batch) {
-      if (await extractBatch(services, archiveUri, [entry], options)) continue;
-      await assertWritable(services, entry.sizeBytes);
+  const batchSize = Math.max(MIN_ENTRIES_PER_BATCH, Math.ceil(entries.length / MAX_BATCH_COUNT));
+  for (const batch of chunkItems(entries, batchSize))
+    await extractOrBisect(services, archiveUri, batch, options);
+}
+
+/** One damaged entry fails its whole batch. An entry counts as damaged when it fails twice on its own. */
+async function extractOrBisect<Entry extends ArchiveEntry>(
+  services: ArchiveServices,
+  archiveUri: string,
+  entries: Entry[],
+  options: ExtractOptions<Entry>,
+): Promise<void> {
+  if (await extractBatch(services, archiveUri, entries, options)) return;
+  if (entries.length > 1) {
+    for (const half of chunkItems(entries, Math.ceil(entries.length / 2))) {
+      await extractOrBisect(services, archiveUri, half, options);
     }
+  } else if (!(await extractBatch(services, archiveUri, entries, options))) {
+    await assertWritable(services, sumSizeBytes(entries));
   }
 }
 

@@ -10,7 +10,7 @@ export const MAX_MANIFEST_BYTES = 50_000_000;
 /** A photo is hashed in memory. No 2,400 px JPEG is this large, so a larger entry counts as damaged. */
 export const MAX_PHOTO_BYTES = 30_000_000;
 
-/** Covers one batch of extracted photos and the growth of the database. */
+/** Covers a small batch of extracted photos and the growth of the database. */
 const FREE_SPACE_MARGIN_BYTES = 100_000_000;
 
 export type BackupSize = { archiveBytes: number; photoCount: number; manifestBytes: number };
@@ -38,4 +38,8 @@ export function checkFreeSpace(
   const availableBytes = fileStorage.getAvailableBytes() ?? Infinity;
   const shortfallBytes = requiredBytes + FREE_SPACE_MARGIN_BYTES - availableBytes;
   return shortfallBytes > 0 ? err({ type: 'insufficientSpace', shortfallBytes }) : ok();
+}
+
+export function sumSizeBytes(files: readonly { sizeBytes: number }[]): number {
+  return files.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
 }

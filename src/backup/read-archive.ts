@@ -6,7 +6,7 @@ import type { ArchiveEntry } from '@/services/archiver';
 
 import type { ArchiveServices } from './backup-task';
 import { extractEntries, getBaseName, splitEntryPath } from './extract-entries';
-import { checkLimits, MAX_PHOTO_BYTES, type LimitError } from './limits';
+import { checkLimits, MAX_PHOTO_BYTES, sumSizeBytes, type LimitError } from './limits';
 import { MANIFEST_FILE_NAME, parseManifest, type Manifest, type ManifestError } from './manifest';
 
 export type PhotoEntry = ArchiveEntry & { fileUri: string };
@@ -54,10 +54,6 @@ export async function readArchive(
       manifest,
       photoEntries: listPhotoEntries(manifest, entriesByBaseName),
     }));
-}
-
-export function sumSizeBytes(files: readonly { sizeBytes: number }[]): number {
-  return files.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
 }
 
 function isUnsafePath(path: string): boolean {

@@ -5,8 +5,8 @@ import { openDatabase } from '@/database/open-database';
 import { runInSilentTransaction } from '@/database/transaction';
 
 import { catchTaskErrors, throwIfAborted, type ArchiveServices, type TaskOptions } from './backup-task';
-import { checkFreeSpace } from './limits';
-import { sumSizeBytes, type BackupArchive } from './read-archive';
+import { checkFreeSpace, sumSizeBytes } from './limits';
+import type { BackupArchive } from './read-archive';
 import { mergeRows, type RestoreError, type RestoreSummary } from './restore-backup';
 import { planFiles, restoreFiles } from './restore-files';
 

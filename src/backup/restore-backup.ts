@@ -18,10 +18,10 @@ import {
   type TaskError,
   type TaskOptions,
 } from './backup-task';
-import { checkFreeSpace, type FreeSpaceError } from './limits';
+import { checkFreeSpace, sumSizeBytes, type FreeSpaceError } from './limits';
 import type { Manifest } from './manifest';
 import { planMerge, type MergePlan } from './plan-merge';
-import { sumSizeBytes, type BackupArchive } from './read-archive';
+import type { BackupArchive } from './read-archive';
 import { planFiles, restoreFiles } from './restore-files';
 
 type RestoreServices = ArchiveServices & PhotoServices;

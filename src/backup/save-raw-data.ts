@@ -12,8 +12,7 @@ import type { DeviceServices } from '@/services/device-services';
 import { catchTaskErrors, type ArchiveServices, type TaskError, type TaskOptions } from './backup-task';
 import { archiveFiles, createArchiveFileName } from './create-archive';
 import { pickDestination, saveToDestination, type DestinationError } from './export-backup';
-import { checkFreeSpace, type FreeSpaceError } from './limits';
-import { sumSizeBytes } from './read-archive';
+import { checkFreeSpace, sumSizeBytes, type FreeSpaceError } from './limits';
 import { runInWorkDirectory } from './work-directory';
 
 /** Raw data has no size limit, so it is split into parts. One part at a time needs free space. */

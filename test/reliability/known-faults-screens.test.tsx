@@ -18,6 +18,7 @@ import {
   listSavedRecords,
   type ResidenceFixture,
 } from '../helpers/residence-fixture';
+import { listSavedRecords } from '../helpers/saved-records';
 
 const MEMO = 'Scratch under the sink';
 

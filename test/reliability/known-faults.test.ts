@@ -98,7 +98,7 @@ test('bcr-gui 209: a shared file is still readable after a restart, almost a day
   expect(device.shareSheet.sharedFiles.map(({ uri }) => device.fileStorage.exists(uri))).toEqual([true]);
 });
 
-test('Daily You 331: a restore reads one photo at a time and extracts at most 50', async () => {
+test('Daily You 331: a restore never loads the archive, and extracts it in batches', async () => {
   const photos = Array.from({ length: 120 }, (_, index) => ({ bytes: new Uint8Array([index]) }));
   addRecord(fixture.services, fixture.rooms.kitchen, { photos });
   const backupFile = await createBackupFile(fixture);

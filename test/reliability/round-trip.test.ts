@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { MAX_BATCH_COUNT } from '@/backup/extract-entries';
 import { hasChanges } from '@/backup/restore-backup';
 import { insertDataSet } from '@/database/data-set';
 import { runInTransaction } from '@/database/transaction';
@@ -69,3 +70,13 @@ test.each([
     await expectRoundTrip(data);
   },
 );
+
+test('the number of extraction calls does not grow with the number of photos', async () => {
+  const phone = await createPhoneWithData(sampleData(300, 5));
+  const extractEntries = jest.spyOn(phone.device.archiver, 'extractEntries');
+
+  await createBackupFile(phone);
+
+  // One more call extracts the manifest.
+  expect(extractEntries).toHaveBeenCalledTimes(MAX_BATCH_COUNT + 1);
+});
