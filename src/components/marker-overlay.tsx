@@ -8,6 +8,8 @@ import { useColors } from './theme';
 
 const OUTLINE_WIDTH = 1;
 const THUMBNAIL_MAX_WIDTH = 160;
+/** Larger than the radius of any marker at the maximum zoom. */
+const CIRCLE_RADIUS = 10_000;
 
 type MarkerOverlayProps = { markers: readonly PhotoMarker[]; imageSize: Size; contentFit: ContentFit };
 
@@ -64,7 +66,9 @@ export function MarkerStroke({ strokeWidth }: { strokeWidth: number }): ReactEle
           { borderWidth: strokeWidth + 2 * OUTLINE_WIDTH, borderColor: colors.onPhoto },
         ]}
       />
-      <View style={[styles.stroke, { borderWidth: strokeWidth, borderColor: colors.marker }]} />
+      <View
+        style={[styles.circle, styles.stroke, { borderWidth: strokeWidth, borderColor: colors.marker }]}
+      />
     </>
   );
 }
@@ -72,6 +76,8 @@ export function MarkerStroke({ strokeWidth }: { strokeWidth: number }): ReactEle
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
   ring: { position: 'absolute' },
-  outline: { position: 'absolute', inset: 0, borderRadius: '50%' },
-  stroke: { position: 'absolute', inset: OUTLINE_WIDTH, borderRadius: '50%' },
+  // Without `overflow: hidden`, iOS draws a border into a bitmap, anew on every frame of a pinch.
+  circle: { position: 'absolute', borderRadius: CIRCLE_RADIUS, overflow: 'hidden' },
+  outline: { inset: 0 },
+  stroke: { inset: OUTLINE_WIDTH },
 });
