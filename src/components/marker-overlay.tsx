@@ -62,6 +62,7 @@ export function MarkerStroke({ strokeWidth }: { strokeWidth: number }): ReactEle
     <>
       <View
         style={[
+          styles.circle,
           styles.outline,
           { borderWidth: strokeWidth + 2 * OUTLINE_WIDTH, borderColor: colors.onPhoto },
         ]}
