@@ -166,6 +166,7 @@ test('a full disk makes Share report a failure', async () => {
   await pressButtons('Share photo');
 
   await waitForToast(device, 'Could not share the photo');
+  expect(device.shareSheet.sharedFiles).toEqual([]);
 });
 
 test('a link to a deleted photo shows a way back', async () => {

@@ -26,7 +26,7 @@ export function EmptyRoom({ room, timePoint }: { room: Room | null; timePoint: T
             label={t('room.photographRoom')}
             icon={Camera}
             variant="secondary"
-            onPress={() => router.push(routes.capture({ timePoint, roomId: room.id }))}
+            onPress={() => router.navigate(routes.capture({ timePoint, roomId: room.id }))}
           />
         )}
       </EmptyState>

@@ -36,7 +36,7 @@ export function FollowUpButton({
     <Touchable
       aria-label={accessibilityLabel}
       disabled={isDisabled}
-      onPress={() => router.push(route)}
+      onPress={() => router.navigate(route)}
       style={[styles.button, style]}
     >
       <Icon icon={icon} color="textSecondary" size={18} />

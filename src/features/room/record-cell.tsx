@@ -67,7 +67,7 @@ export function RecordCell({
       aria-label={labelParts.filter(Boolean).join(t('common.listSeparator'))}
       aria-checked={selection.isActive ? isSelected : undefined}
       onPress={() =>
-        selection.isActive ? selection.toggleRecord(record.id) : router.push(routes.editRecord(record.id))
+        selection.isActive ? selection.toggleRecord(record.id) : router.navigate(routes.editRecord(record.id))
       }
       onLongPress={() => selection.toggleRecord(record.id)}
     >

@@ -73,7 +73,7 @@ function RoomContent({ detail, onRoomDeleted }: { detail: RoomDetail; onRoomDele
             <Button
               label={t('room.addRecord')}
               icon={Plus}
-              onPress={() => router.push(routes.addRecord({ roomId: room?.id ?? null, timePoint }))}
+              onPress={() => router.navigate(routes.addRecord({ roomId: room?.id ?? null, timePoint }))}
             />
           </ScreenFooter>
         )}

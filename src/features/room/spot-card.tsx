@@ -119,7 +119,7 @@ function CompareButton({
     <Touchable
       aria-label={t('room.actionOnRecord', { action: t('room.compare'), title })}
       disabled={isDisabled}
-      onPress={() => router.push(route)}
+      onPress={() => router.navigate(route)}
       style={styles.compareButton}
     >
       <Icon icon={Columns2} color="textSecondary" size={16} />
