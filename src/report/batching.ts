@@ -13,7 +13,7 @@ export const BATCH_LIMITS: BatchLimits = {
 /** `sizeBytes` is an upper bound of the UTF-8 size of `html`. */
 export type RenderedPage = { html: string; sizeBytes: number; imageCount: number };
 
-export type Batcher = {
+type Batcher = {
   /** Returns the previous pages as a complete batch when `page` does not fit beside them. */
   addPage(page: RenderedPage): RenderedPage[] | null;
   getLastBatch(): RenderedPage[];

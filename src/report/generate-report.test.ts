@@ -190,3 +190,13 @@ describe('a failure', () => {
     expect(await startReport()).toBe('storageFailed');
   });
 });
+
+test('importing generateReport does not evaluate the PDF library', async () => {
+  const evaluateLibrary = jest.fn(() => ({}));
+  await jest.isolateModulesAsync(async () => {
+    jest.doMock('@cantoo/pdf-lib', evaluateLibrary);
+    await import('./generate-report');
+    jest.dontMock('@cantoo/pdf-lib');
+  });
+  expect(evaluateLibrary).not.toHaveBeenCalled();
+});

@@ -16,10 +16,7 @@ import { countPhotos } from './report-model';
 import type { ReportSelection } from './report-selection';
 import { summarizeReport } from './summarize-report';
 
-export type { ReportError };
-
-export type ReportServices = ImageServices &
-  Pick<Services, 'database' | 'printer' | 'reportMutex' | 'system'>;
+type ReportServices = ImageServices & Pick<Services, 'database' | 'printer' | 'reportMutex' | 'system'>;
 
 export type ReportProgress = {
   /** `photoCount` scaled by `fraction`, because the comparison section prints some photos twice. */

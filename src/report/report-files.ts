@@ -20,7 +20,7 @@ export type ReportFile = {
   unreadablePhotoCount: number;
 };
 
-export type ReportOutput = { uri: string; append(chunk: Uint8Array): void; discard(): void };
+type ReportOutput = { uri: string; append(chunk: Uint8Array): void; discard(): void };
 
 /** Creates the report's own directory. This function and `append` throw a `ReportFailure` when the disk is full. */
 export function createReportOutput(

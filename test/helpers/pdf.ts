@@ -14,7 +14,7 @@ export type PrintedImage = {
 };
 
 /** `text` is normalized with `normalizePdfText` and excludes `pageNumber`. */
-export type PrintedPage = { text: string; pageNumber: string; images: PrintedImage[] };
+type PrintedPage = { text: string; pageNumber: string; images: PrintedImage[] };
 
 export type PrintedPdf = {
   document: PDFDocument;

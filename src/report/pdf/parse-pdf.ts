@@ -34,7 +34,7 @@ class BatchPdfParser extends PDFParser {
   }
 }
 
-export type ParsedPdf = { context: PDFContext; pages: PDFPageLeaf[] };
+type ParsedPdf = { context: PDFContext; pages: PDFPageLeaf[] };
 
 export async function parsePdf(pdfBytes: Uint8Array): Promise<ParsedPdf> {
   const context = await new BatchPdfParser(pdfBytes).parseDocument();

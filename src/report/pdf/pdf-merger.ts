@@ -10,7 +10,7 @@ const PAGE_NUMBER_FONT_SIZE_PT = 8;
 const PAGE_NUMBER_BASELINE_PT = 22;
 const PAGE_NUMBER_GRAY = 0.3;
 
-export type PdfMetadata = { title: string; creator: string; language: Language; createdAt: Date };
+type PdfMetadata = { title: string; creator: string; language: Language; createdAt: Date };
 
 export type PdfMerger = {
   /** Copies the pages of `pdfBytes`, and none of its metadata. Returns the number of pages that it has. */
