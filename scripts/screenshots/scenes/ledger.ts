@@ -3,6 +3,8 @@ import type { Page } from 'playwright-core';
 
 import type { Scene } from '../scene';
 
+const MAX_SCROLL_COUNT = 60;
+
 async function searchLedger(page: Page, t: TFunction, searchText: string): Promise<void> {
   await page.getByRole('button', { name: t('ledger.search') }).click();
   await page.getByRole('textbox', { name: t('ledger.searchField') }).fill(searchText);
@@ -33,4 +35,17 @@ export const scenes: Scene[] = [
   },
   { name: 'unreadable-photo', url: '/ledger?scenario=faulty' },
   { name: 'crowded', url: '/ledger?scenario=crowded', steps: filterByPostBilling },
+  {
+    name: 'second-page',
+    url: '/ledger?scenario=crowded',
+    steps: async (page, t) => {
+      const heading = page.getByRole('heading', { name: t('terms.timePoint.postBilling') });
+      await page.getByRole('heading', { name: t('terms.timePoint.moveIn') }).hover();
+      for (let attempt = 0; attempt < MAX_SCROLL_COUNT && !(await heading.isVisible()); attempt += 1) {
+        await page.mouse.wheel(0, 400);
+        await page.waitForTimeout(100);
+      }
+      await heading.scrollIntoViewIfNeeded();
+    },
+  },
 ];

@@ -1,17 +1,19 @@
 import type { TFunction } from 'i18next';
 
 import type { Room } from '@/domain/room';
+import { countCodePoints } from '@/domain/text';
 import { getRoomName } from '@/i18n/labels';
 
 import type { Board } from './load-board';
 
 const MAX_LISTED_ROOM_COUNT = 3;
+const MAX_BUTTON_ROOM_NAME_LENGTH = 14;
 
 /** The label of the Board's main button, and the room in which the camera opens. */
 export type CaptureAction = { label: string; room: Room | undefined };
 
 /** Rooms with move-in photos to retake come before rooms that are only unrecorded. */
-export function getCaptureAction(t: TFunction, board: Board): CaptureAction {
+export function getCaptureAction(t: TFunction, board: Board, isNarrow: boolean): CaptureAction {
   const { rooms, unrecordedRooms, retakeProgress } = board;
   const retakeRoom = rooms.find(({ id }) => id === retakeProgress?.nextRoomId);
   const room = retakeRoom ?? unrecordedRooms[0];
@@ -21,8 +23,13 @@ export function getCaptureAction(t: TFunction, board: Board): CaptureAction {
   }
 
   const hasStarted = unrecordedRooms.length < rooms.length;
-  if (hasStarted) return { label: t('board.action.continue', { room: getRoomName(t, room) }), room };
-  return { label: t(retakeRoom ? 'board.action.startRetake' : 'board.action.startCapture'), room };
+  if (!hasStarted)
+    return { label: t(retakeRoom ? 'board.action.startRetake' : 'board.action.startCapture'), room };
+
+  const roomName = getRoomName(t, room);
+  const isNameShown = !isNarrow && countCodePoints(roomName) <= MAX_BUTTON_ROOM_NAME_LENGTH;
+  const label = isNameShown ? t('board.action.continueWith', { room: roomName }) : t('board.action.continue');
+  return { label, room };
 }
 
 /** The line under the coverage figure, which says what is left to do. */

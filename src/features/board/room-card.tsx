@@ -17,6 +17,7 @@ import { getRoomName } from '@/i18n/labels';
 
 import type { BoardCard } from './load-board';
 import { RoomCover } from './room-cover';
+import { useIsNarrow } from './use-is-narrow';
 
 const ADD_BUTTON_SIZE = 36;
 
@@ -26,6 +27,7 @@ type RoomCardProps = { card: BoardCard; timePoint: TimePoint };
 export function RoomCard({ card, timePoint }: RoomCardProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const isNarrow = useIsNarrow();
   const roomId = card.room?.id ?? null;
   const roomName = getRoomName(t, card.room);
   return (
@@ -37,10 +39,14 @@ export function RoomCard({ card, timePoint }: RoomCardProps): ReactElement {
       >
         <RoomCover card={card} timePoint={timePoint} />
         <View style={styles.details}>
-          <AppText variant="bodyStrong" numberOfLines={2} style={styles.name}>
+          <AppText
+            variant="bodyStrong"
+            numberOfLines={2}
+            style={[styles.name, isNarrow && styles.fullWidthName]}
+          >
             {roomName}
           </AppText>
-          <View style={styles.summary}>
+          <View style={[styles.summary, isNarrow && styles.narrowSummary]}>
             <View style={styles.dots}>
               {TIME_POINTS.map((dotTimePoint) => (
                 <TimePointDot
@@ -90,11 +96,18 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     paddingVertical: 9,
-    paddingLeft: spacing.md,
-    paddingRight: ADD_BUTTON_SIZE + spacing.md,
+    paddingHorizontal: spacing.md,
   },
-  name: { lineHeight: 20 },
-  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  name: { lineHeight: 20, paddingRight: ADD_BUTTON_SIZE },
+  fullWidthName: { flexGrow: 1, paddingRight: 0 },
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+    paddingRight: ADD_BUTTON_SIZE,
+  },
+  narrowSummary: { minHeight: ADD_BUTTON_SIZE + 2, alignContent: 'center' },
   dots: { flexDirection: 'row', gap: 3, paddingVertical: 5 },
   addButton: { position: 'absolute', right: spacing.sm, bottom: 10 },
 });

@@ -18,6 +18,7 @@ import { CoverageRing } from './coverage-ring';
 import type { Board } from './load-board';
 import { getCaptureAction, getCoverageHint } from './next-step';
 import { ReportHint } from './report-hint';
+import { useIsNarrow } from './use-is-narrow';
 
 /** The coverage and the main button: the camera, or bill entry at After billing. */
 export function SummaryCard({ board }: { board: Board }): ReactElement {
@@ -70,6 +71,7 @@ export function SummaryCard({ board }: { board: Board }): ReactElement {
 
 function MainButton({ board }: { board: Board }): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const style = useIsLargeText() ? undefined : styles.mainButton;
   const timePoint = board.residence.selectedTimePoint;
   if (timePoint === 'postBilling') {
@@ -83,7 +85,7 @@ function MainButton({ board }: { board: Board }): ReactElement {
     );
   }
 
-  const { label, room } = getCaptureAction(t, board);
+  const { label, room } = getCaptureAction(t, board, isNarrow);
   const route = routes.capture(room ? { timePoint, roomId: room.id } : { timePoint });
   return <Button label={label} icon={Camera} onPress={() => router.navigate(route)} style={style} />;
 }

@@ -56,7 +56,7 @@ export function LedgerList({ ledger, scrollResetKey, selection, onLoadMore }: Le
 }
 
 /** With the search keyboard open, the first tap opens a row and a drag closes the keyboard. */
-function renderScrollView(props: ScrollViewProps): ReactElement {
+function renderScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps> {
   return <ScrollView {...props} keyboardDismissMode="on-drag" keyboardShouldPersistTaps="handled" />;
 }
 

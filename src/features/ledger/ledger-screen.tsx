@@ -1,12 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Screen } from '@/components/screen';
 import { ScreenBody } from '@/components/screen-body';
-import { SegmentedControl } from '@/components/segmented-control';
-import { spacing } from '@/components/theme';
-import { getTimePointSegments } from '@/components/time-point-switcher';
 import type { Residence } from '@/domain/residence';
 import type { TimePoint } from '@/domain/time-point';
 import { useActiveResidence } from '@/features/data/use-active-residence';
@@ -19,8 +15,9 @@ import { NoMatchState, NoRecordsState } from './ledger-empty-state';
 import { LedgerHeader } from './ledger-header';
 import { LedgerList } from './ledger-list';
 import { LEDGER_PAGE_SIZE, loadLedger } from './load-ledger';
+import { TimePointFilter } from './time-point-filter';
 
-type LedgerFilter = {
+type FilterState = {
   /** Null means every time point. */
   timePoint: TimePoint | null;
   /** Null while the search field is closed. */
@@ -36,14 +33,14 @@ function LedgerContent({ residence }: { residence: Residence }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const selection = useRecordSelection();
-  const [filter, setFilter] = useState<LedgerFilter>({ timePoint: null, searchText: null });
+  const [filter, setFilter] = useState<FilterState>({ timePoint: null, searchText: null });
   const [limit, setLimit] = useState(LEDGER_PAGE_SIZE);
   const { timePoint } = filter;
   const query = { residenceId: residence.id, timePoint, searchText: filter.searchText ?? '', limit };
   const ledger = useDatabaseQuery(['ledger', query, language], (services) => loadLedger(services, query, t));
   const hasEntries = ledger.entries.length > 0;
 
-  function changeFilter(changes: Partial<LedgerFilter>): void {
+  function changeFilter(changes: Partial<FilterState>): void {
     setFilter({ ...filter, ...changes });
     setLimit(LEDGER_PAGE_SIZE);
     // A record that the new filter hides must not stay selected.
@@ -58,13 +55,7 @@ function LedgerContent({ residence }: { residence: Residence }): ReactElement {
         canSelect={hasEntries && !selection.isActive}
         onStartSelection={() => selection.selectRecords([])}
       />
-      <SegmentedControl<TimePoint | 'all'>
-        label={t('terms.timePointLabel')}
-        segments={[{ value: 'all', label: t('ledger.allTimePoints') }, ...getTimePointSegments(t)]}
-        value={timePoint ?? 'all'}
-        onChange={(value) => changeFilter({ timePoint: value === 'all' ? null : value })}
-        style={styles.filter}
-      />
+      <TimePointFilter value={timePoint} onChange={(value) => changeFilter({ timePoint: value })} />
       {hasEntries ? (
         <LedgerList
           ledger={ledger}
@@ -89,5 +80,3 @@ function LedgerContent({ residence }: { residence: Residence }): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({ filter: { marginHorizontal: spacing.lg, marginBottom: spacing.sm } });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/app-text';
-import { radius, shadows, spacing, useColors } from '@/components/theme';
+import { radius, shadows, spacing, useColors, useIsLargeText } from '@/components/theme';
 import { TimePointDot } from '@/components/time-point-dot';
 
 const IMAGE_SOURCES = {
@@ -14,10 +14,16 @@ const IMAGE_SOURCES = {
 
 /** On a short phone the illustration shrinks, so that the name field stays on the first screen. */
 const MAX_WIDTH_PER_WINDOW_HEIGHT = 0.43;
+/** Below this height, the illustration would push the disclaimer off the first screen. */
+const MIN_WINDOW_HEIGHT = 600;
 
 /** Decorative: the same room at move-in and before move-out. */
-export function OnboardingPhotos(): ReactElement {
-  const maxWidth = useWindowDimensions().height * MAX_WIDTH_PER_WINDOW_HEIGHT;
+export function OnboardingPhotos(): ReactElement | null {
+  const { height } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
+  if (isLargeText || height < MIN_WINDOW_HEIGHT) return null;
+
+  const maxWidth = height * MAX_WIDTH_PER_WINDOW_HEIGHT;
   return (
     <View aria-hidden style={[styles.frame, { maxWidth }]}>
       <PhotoCard timePoint="moveIn" style={styles.backCard} />

@@ -58,7 +58,7 @@ test('an edited name and date are shown in Settings, with no question about unsa
   await pickDate(fixture.device, '2023-03-28');
   await pressButton('Save');
 
-  expect(await screen.findByRole('radio', { name: /^Old Flat, Moved in 28 Mar 2023/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('radio', { name: /^Old Flat, From 28 Mar 2023/ })).toBeOnTheScreen();
   expect(fixture.device.dialogs.shownDialogs).toEqual([]);
 });
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { deleteRecords } from '@/database/records';
 
@@ -47,7 +47,7 @@ test('Restore purchases reports that there is none', async () => {
 
   await pressButton('Restore purchases');
 
-  await waitForToast(device, 'No purchase found');
+  await waitFor(() => expect(device.toaster.toasts).toMatchObject([{ title: 'No purchase found' }]));
 });
 
 test.each([

@@ -22,7 +22,8 @@ export const boardStrings = defineStrings({
     action: {
       startCapture: 'Photograph every room',
       startRetake: 'Retake move-in photos',
-      continue: 'Continue with {{room}}',
+      continue: 'Continue',
+      continueWith: 'Continue with {{room}}',
       retakeSkipped: 'Retake skipped photos',
       addPhotos: 'Take more photos',
       enterBill: 'Enter a bill',
@@ -52,7 +53,8 @@ export const boardStrings = defineStrings({
     action: {
       startCapture: 'すべての部屋を撮影',
       startRetake: '入居時と同じ構図で撮る',
-      continue: '{{room}}から撮影を続ける',
+      continue: '撮影を続ける',
+      continueWith: '{{room}}から撮影を続ける',
       retakeSkipped: 'スキップした写真を撮る',
       addPhotos: '写真を追加で撮る',
       enterBill: '請求書を入力',

@@ -9,7 +9,7 @@ export const ledgerStrings = defineStrings({
     closeSearch: 'Close search',
     matchCount_one: '{{count}} match',
     matchCount_other: '{{count}} matches',
-    matchTotal: 'Total of the matching records',
+    matchTotal: 'Total of the matches',
     noAmounts: 'none',
     linkedCount_one: '{{count}} linked record',
     linkedCount_other: '{{count}} linked records',

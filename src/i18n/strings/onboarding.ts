@@ -3,7 +3,7 @@ import { defineStrings } from '../define-strings';
 export const onboardingStrings = defineStrings({
   en: {
     headline: 'Record it at move-in.\nShow it at move-out.',
-    description: 'Photos and memos, room by room.\nNo account. Your records stay on this phone.',
+    description: 'Photos and memos, room by room.\nNo account. It all stays on your phone.',
     start: 'Get started',
     restore: 'Restore from a backup',
   },

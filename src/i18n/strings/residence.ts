@@ -15,7 +15,7 @@ export const residenceStrings = defineStrings({
       'Dates appear on the PDF’s cover, and help the app notice a photo filed under the wrong time point.',
     datesOutOfOrder: 'The move-out date is before the move-in date',
     defaultRoomsHint: 'It starts with eight rooms, which you can change afterwards.',
-    movedIn: 'Moved in {{date}}',
+    movedIn: 'From {{date}}',
     saved: 'Residence saved',
     discardTitle: 'Discard your changes?',
     delete: 'Delete residence',
