@@ -15,6 +15,21 @@ async function selectFirstRecord(page: Page, t: TFunction): Promise<void> {
 
 export const scenes: Scene[] = [
   { name: 'linked', url: '/room/living?scenario=demo' },
+  {
+    name: 'shared-charge',
+    url: '/room/living?scenario=demo',
+    steps: async (page, t) => {
+      await page.getByRole('button', { name: '¥18,000' }).click();
+      await page.getByRole('button', { name: t('recordEditor.links.related') }).click();
+      await page
+        .getByRole('checkbox', { name: t('terms.roomPart.wall') })
+        .first()
+        .click();
+      await page.getByRole('button', { name: t('common.done') }).click();
+      await page.getByRole('button', { name: t('common.save') }).click();
+      await page.getByText(t('room.repeatedCharge')).waitFor();
+    },
+  },
   { name: 'move-in', url: '/room/living?scenario=moveIn' },
   { name: 'unlinked', url: '/room/washroom?scenario=demo' },
   { name: 'new-damage', url: '/room/bedroom?scenario=demo' },

@@ -15,7 +15,7 @@ import { ZoomablePhoto } from '@/features/photo-zoom/zoomable-photo';
 import { useLanguage } from '@/i18n/use-language';
 
 /** The width that the label keeps between the edge of a narrow photo and the centre of the viewport. */
-const LABEL_WIDTH = 124;
+const LABEL_WIDTH = 140;
 
 /** The props of both layouts. `bounds` describes one viewport, which both photos fit and `zoom` applies to. */
 export type PairViewProps = { pair: PhotoPair; zoom: Zoom; bounds: ZoomBounds; shouldShowMarkers: boolean };

@@ -49,25 +49,20 @@ export function PhotoChoiceSheet({
                 t('common.photoCount', { count: items.length }),
               ])}
             />
-            <View style={styles.fullBleed}>
-              <LegendList
-                horizontal
-                data={items}
-                keyExtractor={({ photo }) => photo.id}
-                estimatedItemSize={THUMBNAIL_SIZE + spacing.sm}
-                recycleItems={false}
-                showsHorizontalScrollIndicator={false}
-                style={styles.list}
-                contentContainerStyle={styles.listContent}
-                renderItem={({ item }) => (
-                  <PhotoChoice
-                    item={item}
-                    isSelected={item.photo.id === selectedPhotoId}
-                    onSelect={onSelect}
-                  />
-                )}
-              />
-            </View>
+
+            <LegendList
+              horizontal
+              data={items}
+              keyExtractor={({ photo }) => photo.id}
+              estimatedItemSize={THUMBNAIL_SIZE + spacing.sm}
+              recycleItems={false}
+              showsHorizontalScrollIndicator={false}
+              style={styles.list}
+
+              renderItem={({ item }) => (
+                <PhotoChoice item={item} isSelected={item.photo.id === selectedPhotoId} onSelect={onSelect} />
+              )}
+            />
           </Fragment>
         );
       })}
@@ -109,9 +104,8 @@ function PhotoChoice({ item, isSelected, onSelect }: PhotoChoiceProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  fullBleed: { marginHorizontal: -spacing.lg },
   list: { height: THUMBNAIL_SIZE + CAPTION_HEIGHT },
-  listContent: { paddingHorizontal: spacing.lg },
+
   choice: { width: THUMBNAIL_SIZE + spacing.sm, gap: spacing.xs, paddingRight: spacing.sm },
   checkCircle: { position: 'absolute', top: spacing.xs, left: spacing.xs },
 });

@@ -5,12 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
 import { spacing } from '@/components/theme';
+import { Touchable } from '@/components/touchable';
 import type { RecordWithPhotos } from '@/domain/condition-record';
 import type { RecordSelection } from '@/features/record-selection/use-record-selection';
 import { getRecordTitle } from '@/i18n/labels';
 
 import { COLUMN_INSET, columnStyles } from './column-styles';
 import { RecordCell } from './record-cell';
+import { getRecordPressHandlers } from './record-press-handlers';
 
 type ChargeCardProps = { charge: RecordWithPhotos; selection: RecordSelection };
 
@@ -19,8 +21,15 @@ export function ChargeCard({ charge, selection }: ChargeCardProps): ReactElement
   const { t } = useTranslation();
   return (
     <Card style={[columnStyles.columns, styles.card]}>
-      <View style={styles.twoColumns}>
-        <AppText role="heading" variant="bodyStrong" style={styles.text}>
+      {/* Extends the touch target of the cell, which screen readers use instead. */}
+      <Touchable
+        aria-hidden
+        accessible={false}
+        focusable={false}
+        {...getRecordPressHandlers(charge.id, selection)}
+        style={styles.twoColumns}
+      >
+        <AppText variant="bodyStrong" style={styles.text}>
           {getRecordTitle(t, charge)}
         </AppText>
         {charge.memo !== '' && (
@@ -28,7 +37,7 @@ export function ChargeCard({ charge, selection }: ChargeCardProps): ReactElement
             {charge.memo}
           </AppText>
         )}
-      </View>
+      </Touchable>
       <View style={columnStyles.column}>
         <RecordCell record={charge} selection={selection} shouldShowTitle={false} />
       </View>

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,12 +9,12 @@ import { MAX_COMPACT_FONT_SCALE, spacing } from '@/components/theme';
 import { Touchable } from '@/components/touchable';
 import { getRecordDate, type RecordWithPhotos } from '@/domain/condition-record';
 import type { SharedCharge } from '@/domain/room-rows';
-import { routes } from '@/features/navigation/routes';
 import type { RecordSelection } from '@/features/record-selection/use-record-selection';
 import { formatDate, formatYen } from '@/i18n/formatters';
 import { getRecordTitle } from '@/i18n/labels';
 import { useLanguage } from '@/i18n/use-language';
 
+import { getRecordPressHandlers } from './record-press-handlers';
 import { RecordTile } from './record-tile';
 
 type RecordCellProps = {
@@ -28,7 +27,7 @@ type RecordCellProps = {
   sharedCharge?: SharedCharge;
 };
 
-/** Opens the record in the editor. In selection mode, and on a long press, it toggles the record instead. */
+/** The tile of a record with its captions, as one control. */
 export function RecordCell({
   record,
   selection,
@@ -66,10 +65,7 @@ export function RecordCell({
       role={selection.isActive ? 'checkbox' : 'button'}
       aria-label={labelParts.filter(Boolean).join(t('common.listSeparator'))}
       aria-checked={selection.isActive ? isSelected : undefined}
-      onPress={() =>
-        selection.isActive ? selection.toggleRecord(record.id) : router.navigate(routes.editRecord(record.id))
-      }
-      onLongPress={() => selection.toggleRecord(record.id)}
+      {...getRecordPressHandlers(record.id, selection)}
     >
       <RecordTile record={record} isRepeatedCharge={isRepeatedCharge} />
       {selection.isActive && (

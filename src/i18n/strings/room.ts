@@ -11,7 +11,7 @@ export const roomStrings = defineStrings({
     addCharge: 'Add charge',
     actionOnRecord: '{{action}}: {{title}}',
     unlinked: 'Not linked to each other',
-    unlinkedHint: 'If two show the same spot, open the later one to link them.',
+    unlinkedHint: 'Same spot? Open the later record to link them.',
     notLinked: 'not linked',
     noLink: 'No link',
     sharedCharge: 'For {{spotCount}} spots',
