@@ -27,8 +27,7 @@ export type BillLine = z.infer<typeof billLineSchema>;
 const billFormSchema = z.object({ billedOn: z.iso.date().nullable(), lines: z.array(billLineSchema) });
 export type BillForm = z.infer<typeof billFormSchema>;
 
-export type ParsedBillLine = ParsedRecordTexts &
-  Pick<BillLine, 'id' | 'roomId' | 'roomPart' | 'earlierRecordIds'>;
+type ParsedBillLine = ParsedRecordTexts & Pick<BillLine, 'id' | 'roomId' | 'roomPart' | 'earlierRecordIds'>;
 
 export type BillFormError = { type: 'noContent' } | { type: 'invalidLine'; line: BillLine };
 

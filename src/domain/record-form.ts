@@ -22,7 +22,7 @@ export type RecordForm = z.infer<typeof recordFormSchema>;
 
 export type RecordFields = Omit<ConditionRecord, 'id' | 'residenceId' | 'createdAt' | 'updatedAt'>;
 
-export type RecordContentError = { type: 'noContent' } | { type: 'tooManyPhotos'; excessCount: number };
+type RecordContentError = { type: 'noContent' } | { type: 'tooManyPhotos'; excessCount: number };
 
 export type RecordFormError = RecordContentError | { type: 'invalidText'; errors: RecordTextErrors };
 

@@ -5,7 +5,7 @@ import { getRecordTextMessages, type RecordTextName } from '@/features/record-ed
 
 const FIELD_ORDER: readonly RecordTextName[] = ['claimItemName', 'claimAmountText', 'memo'];
 
-export type LineMessage = { name: RecordTextName; message: string };
+type LineMessage = { name: RecordTextName; message: string };
 
 /** Returns the errors of `line` in the order of its fields. A blank line has none, because it is ignored. */
 export function listLineMessages(t: TFunction, line: BillLine): LineMessage[] {

@@ -5,7 +5,7 @@ import { getBillDraftKey } from '@/domain/draft-key';
 import { countDraftPhotos, loadDraftPhotos } from '@/features/drafts/draft-storage';
 import type { Database } from '@/services/database-driver';
 
-export type OpenedBillDraft = { form: BillForm; isRestored: boolean; isRoomReplaced: boolean };
+type OpenedBillDraft = { form: BillForm; isRestored: boolean; isRoomReplaced: boolean };
 
 /** Returns the stored bill of the residence, else an empty one. */
 export function openBillDraft(database: Database, residenceId: string): OpenedBillDraft {

@@ -8,7 +8,7 @@ import { useDraftPicker, type DraftPicker } from './use-draft-picker';
 import { useDraftStorage, type DraftStorage } from './use-draft-storage';
 
 /** Why the last press of Save did not save, apart from errors that are shown beside a field. */
-export type SaveProblem = 'photosInProgress' | 'databaseFailed';
+type SaveProblem = 'photosInProgress' | 'databaseFailed';
 
 export type DraftSession<Content = never> = DraftStorage<Content> &
   DraftPhotos & {

@@ -88,7 +88,7 @@ export const billEntryStrings = defineStrings({
       message: '明細は記録一覧から編集できます。',
       next: '次にできること',
       report: 'PDFレポートを作る',
-      reportDescription: '明細と関連する写真を並べてまとめます',
+      reportDescription: '明細と写真を並べた資料',
       advice: '相談窓口',
       adviceDescription: '電話で相談できる公的な窓口',
     },
