@@ -13,11 +13,7 @@ import {
 import { createLibraryPhotos } from '../helpers/draft-photos';
 import { pressControl } from '../helpers/export-screen';
 import { advanceTime, answerDialog, renderApp, restartApp } from '../helpers/render-app';
-import {
-  createResidenceFixture,
-  listSavedRecords,
-  type ResidenceFixture,
-} from '../helpers/residence-fixture';
+import { createResidenceFixture, type ResidenceFixture } from '../helpers/residence-fixture';
 import { listSavedRecords } from '../helpers/saved-records';
 
 const MEMO = 'Scratch under the sink';

@@ -39,6 +39,11 @@ async function chooseRecoveryBackup(page: Page, t: TFunction): Promise<void> {
 }
 
 export const scenes: Scene[] = [
+  {
+    name: 'reminder',
+    url: '/?scenario=crowded',
+    steps: (page, t) => page.getByText(t('backup.reminder.message')).scrollIntoViewIfNeeded(),
+  },
   { name: 'save-typical', url: '/backup?scenario=demo' },
   { name: 'save-empty', url: '/backup?scenario=fresh' },
   {
@@ -80,7 +85,7 @@ export const scenes: Scene[] = [
     url: '/settings?scenario=crowded',
     steps: async (page, t) => {
       await page.getByRole('button', { name: t('backup.save.title') }).waitFor();
-      await page.evaluate('window.fakeDevice.fileStorage.getSizeBytes = () => 300_000_000');
+      await page.evaluate('window.fakeDevice.fileStorage.getSizeBytes = () => 900_000_000');
       await pressButton(page, t('backup.save.title'));
       await page.getByText(t('backup.save.overLimit.title')).waitFor();
     },

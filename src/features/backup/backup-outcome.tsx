@@ -36,6 +36,13 @@ export function BackupOutcome({ destination, summary }: ExportOutcome): ReactEle
           message={t('backup.shared.message')}
         />
       )}
+      {unreadablePhotoCount > 0 && (
+        <Banner
+          icon={ImageOff}
+          title={t('backup.unreadable.title', { count: unreadablePhotoCount })}
+          message={t('backup.unreadable.message')}
+        />
+      )}
       <FactList
         facts={[
           {
@@ -46,13 +53,6 @@ export function BackupOutcome({ destination, summary }: ExportOutcome): ReactEle
           },
         ]}
       />
-      {unreadablePhotoCount > 0 && (
-        <Banner
-          icon={ImageOff}
-          title={t('backup.unreadable.title', { count: unreadablePhotoCount })}
-          message={t('backup.unreadable.message')}
-        />
-      )}
     </>
   );
 }

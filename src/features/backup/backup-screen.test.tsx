@@ -99,6 +99,15 @@ describe('saving', () => {
     expect(listCacheFiles(tenancy.device)).toEqual([]);
   });
 
+  test('a single residence past the size limit is refused, with the way to split it', async () => {
+    jest.spyOn(tenancy.device.fileStorage, 'getSizeBytes').mockReturnValue(MAX_ARCHIVE_BYTES);
+    await openBackupScreen();
+
+    await pressControl('button', 'Choose where to save');
+
+    expect(await screen.findByText(/^Move some records to a new residence/)).toBeVisible();
+  });
+
   test('past the size limit, one residence is saved at a time', async () => {
     const { device, services } = tenancy;
     addRecord(services, addResidence(services, { name: 'Second Flat' }).rooms.bath);

@@ -69,6 +69,7 @@ function ExportForm({
   scope,
   residenceChoices,
   residenceId,
+  isResidenceOverLimit,
   selectResidence,
 }: BackupExport): ReactElement {
   const { t } = useTranslation();
@@ -86,12 +87,12 @@ function ExportForm({
   return (
     <>
       {task.error && <TaskErrorBanner error={task.error} />}
-      {(residenceId !== null || task.error?.type === 'limitExceeded') && (
+      {(residenceId !== null || isResidenceOverLimit) && (
         <Banner
           icon={Layers}
           title={t('backup.save.overLimit.title')}
           message={t(
-            residenceId === null
+            isResidenceOverLimit
               ? 'backup.save.overLimit.splitResidence'
               : 'backup.save.overLimit.chooseResidence',
           )}

@@ -18,6 +18,7 @@ export type BackupScope = {
 
 export type BackupOverview = {
   allResidences: BackupScope;
+  /** Newest first. */
   residences: (BackupScope & Pick<Residence, 'id' | 'name'>)[];
   isOverLimit: boolean;
 };
@@ -39,11 +40,13 @@ export function loadBackupOverview({
   const allResidences = createScope(dataSet.records.length, dataSet.photos);
   return {
     allResidences,
-    residences: listResidenceContents(dataSet).map(({ residence: { id, name }, recordCount, photos }) => ({
-      id,
-      name,
-      ...createScope(recordCount, photos),
-    })),
+    residences: listResidenceContents(dataSet)
+      .reverse()
+      .map(({ residence: { id, name }, recordCount, photos }) => ({
+        id,
+        name,
+        ...createScope(recordCount, photos),
+      })),
     isOverLimit: checkLimits({
       archiveBytes: allResidences.sizeBytes,
       photoCount: allResidences.photoCount,

@@ -20,6 +20,8 @@ export type BackupExport = {
   residenceChoices: BackupOverview['residences'];
   /** Null means every residence. */
   residenceId: string | null;
+  /** True when the last attempt held one residence and still exceeded a limit. */
+  isResidenceOverLimit: boolean;
   outcome: ExportOutcome | null;
   selectResidence(residenceId: string): void;
   exportBackup(destination: Destination): Promise<void>;
@@ -35,8 +37,8 @@ export function useBackupExport(): BackupExport {
   const [outcome, setOutcome] = useState<ExportOutcome | null>(null);
 
   // The overview estimates the photos only, so an oversized manifest shows first as the error of an attempt.
-  const isOverLimit =
-    overview.isOverLimit || task.error?.type === 'limitExceeded' || selectedResidenceId !== null;
+  const hasLimitError = task.error?.type === 'limitExceeded';
+  const isOverLimit = overview.isOverLimit || hasLimitError || selectedResidenceId !== null;
   const residenceChoices = isOverLimit && overview.residences.length > 1 ? overview.residences : [];
   const residence = residenceChoices.find(({ id }) => id === selectedResidenceId) ?? residenceChoices[0];
   const residenceId = residence?.id ?? null;
@@ -60,6 +62,7 @@ export function useBackupExport(): BackupExport {
     scope: residence ?? overview.allResidences,
     residenceChoices,
     residenceId,
+    isResidenceOverLimit: hasLimitError && (selectedResidenceId !== null || overview.residences.length === 1),
     outcome,
     selectResidence,
     exportBackup,

@@ -2,10 +2,10 @@ import { defineStrings } from '../define-strings';
 
 export const backupStrings = defineStrings({
   en: {
-    recordCount_one: '{{count, number}} record',
-    recordCount_other: '{{count, number}} records',
-    photoCount_one: '{{count, number}} photo',
-    photoCount_other: '{{count, number}} photos',
+    recordCount_one: '{{count, number}}\u00A0record',
+    recordCount_other: '{{count, number}}\u00A0records',
+    photoCount_one: '{{count, number}}\u00A0photo',
+    photoCount_other: '{{count, number}}\u00A0photos',
     csv: { file: 'File', captureTime: 'Capture time' },
     row: {
       neverSaved: 'Not saved yet',
@@ -231,7 +231,7 @@ export const backupStrings = defineStrings({
     },
     shared: {
       title: '送り先をご確認ください',
-      message: '送信できたかはアプリではわかりません。\nファイルが届いたかお確かめください。',
+      message: 'アプリでは送信を確認できません。\nファイルが届いたかお確かめください。',
     },
     unreadable: {
       title_other: '写真{{count}}枚を含められませんでした',
@@ -251,7 +251,7 @@ export const backupStrings = defineStrings({
         preview: { label: '先に内容を確認できます', description: '確認するまで、何も変更しません。' },
         additive: {
           label: '足りないものだけを追加します',
-          description: '端末にある記録の上書きや削除はしません。',
+          description: '今ある記録は上書き・削除しません。',
         },
         repair: { label: '写真を修復します', description: '読み込めない写真をバックアップから戻します。' },
       },
@@ -264,7 +264,7 @@ export const backupStrings = defineStrings({
       records: '記録',
       photos: '写真',
       recordLinks: '記録の関連付け',
-      none: { label: '追加するものはありません', description: '追加できる内容は、すでに端末にあります。' },
+      none: { label: '追加するものはありません', description: 'すでに端末に入っています。' },
       repairedPhotoCount: { label: '写真の修復', description: '端末で読み込めなかった写真です。' },
       differingRecordCount: { label: '内容が異なる記録', description: '端末にある内容をそのまま残します。' },
       overLimitPhotoCount: {
