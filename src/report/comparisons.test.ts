@@ -36,7 +36,27 @@ test('a retake is paired with its reference photo', () => {
     photos: [{ referencePhotoId: 'original-2' }],
   });
   const comparisons = compareRecords([original, pairedRetake], [['retake', 'original']]);
-  expect(listPhotoIdPairs(comparisons)).toEqual([['original-2', 'retake-1']]);
+  expect(listPhotoIdPairs(comparisons)[0]).toEqual(['original-2', 'retake-1']);
+});
+
+test('linked photos without a counterpart follow the pairs, one to a row', () => {
+  const pairedRetake = createSourceRecord('retake', {
+    timePoint: 'preMoveOut',
+    photos: [{ referencePhotoId: 'original-1' }],
+  });
+  const closeUp = createSourceRecord('closeUp', { timePoint: 'preMoveOut' });
+  const comparisons = compareRecords(
+    [original, pairedRetake, closeUp],
+    [
+      ['retake', 'original'],
+      ['closeUp', 'original'],
+    ],
+  );
+  expect(listPhotoIdPairs(comparisons)).toEqual([
+    ['original-1', 'retake-1'],
+    ['original-2', null],
+    [null, 'closeUp-1'],
+  ]);
 });
 
 test('linked records without reference photos are paired in photo order', () => {

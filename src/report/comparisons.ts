@@ -66,8 +66,16 @@ function pairPhotos({ firstRecord, retakeRecords }: Spot, charges: readonly Comp
     const later = retakePhotos.find(({ photo }) => photo.referencePhotoId === earlier.photo.id);
     return later === undefined ? [] : [{ earlier, later }];
   });
-  // A photo without a retake is left to its section: beside another photo it would look like a pair.
-  if (referencePairs.length > 0) return referencePairs;
+  if (referencePairs.length > 0) {
+    // Each remaining photo has its own row: beside another photo it would look like a pair.
+    const pairedPhotos = referencePairs.flatMap(({ earlier, later }) => [earlier, later]);
+    const isUnpaired = (photo: ComparedPhoto): boolean => !pairedPhotos.includes(photo);
+    return [
+      ...referencePairs,
+      ...pairInOrder(firstPhotos.filter(isUnpaired), []),
+      ...pairInOrder([], retakePhotos.filter(isUnpaired)),
+    ];
+  }
   if (retakePhotos.length > 0) return pairInOrder(firstPhotos, retakePhotos);
 
   const newCharges = charges.filter(
