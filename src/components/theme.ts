@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 /** The same in both schemes, because they are drawn over photos. */
 const photoColors = {
@@ -82,11 +82,13 @@ export const MAX_FONT_SCALE = 2;
 /** For text in a shape that cannot grow, such as a tab label or a badge on a photo. */
 export const MAX_COMPACT_FONT_SCALE = 1.3;
 
+/** True while the phone is in dark mode. One provider subscribes, instead of every text and icon. */
+export const SystemDarkContext = createContext(false);
 /** True inside the camera, the photo viewer and Compare. */
 export const AlwaysDarkContext = createContext(false);
 
 export function useIsDark(): boolean {
-  const isSystemDark = useColorScheme() === 'dark';
+  const isSystemDark = use(SystemDarkContext);
   return use(AlwaysDarkContext) || isSystemDark;
 }
 
