@@ -1,7 +1,11 @@
 import { readdir } from 'node:fs/promises';
 import { createRequire } from 'node:module';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
+
+import { Semaphore } from 'async-mutex';
+import type { BrowserContext } from 'playwright-core';
 
 import { devServer } from '../../test/e2e/helpers/dev-server';
 import { launchChromium } from '../../test/fakes/node/chromium-printer';
@@ -9,7 +13,7 @@ import { captureScene, type Screenshot } from './capture-scene';
 import { writeContactSheet } from './contact-sheet';
 import type { Scene } from './scene';
 import { startDevServer } from './start-dev-server';
-import { VARIANTS } from './variants';
+import { VARIANTS, type Variant } from './variants';
 
 const SCENES_PER_SHEET = 10;
 
@@ -62,10 +66,22 @@ async function writeVariantSheets(variantName: string, screenshots: Screenshot[]
   }
 }
 
+async function captureAndReportScene(
+  context: BrowserContext,
+  scene: Scene,
+  variants: Variant[],
+): Promise<Screenshot[]> {
+  const { screenshots, problems } = await captureScene(context, scene, variants, options.output);
+  const sheetPath = await writeSceneSheet(scene.name, screenshots);
+  console.log(`${problems.length === 0 ? 'PASS' : 'FAIL'} ${sheetPath}`);
+  for (const problem of new Set(problems)) console.log(`  ${problem.slice(0, 600)}`);
+  if (problems.length > 0) process.exitCode = 1;
+  return screenshots;
+}
+
 async function captureScreenshots(): Promise<void> {
   const scenes = filterByName(await loadScenes(), options.scene);
   const variants = filterByName(VARIANTS, options.variant);
-  const allScreenshots: Screenshot[] = [];
 
   const browser = await launchChromium();
   try {
@@ -76,20 +92,15 @@ async function captureScreenshots(): Promise<void> {
     });
     // tsx wraps named functions in this helper, also those that a scene passes to page.evaluate.
     await context.addInitScript('window.__name = (target) => target');
-    for (const scene of scenes) {
-      const { screenshots, problems } = await captureScene(context, scene, variants, options.output);
-      allScreenshots.push(...screenshots);
-      console.log(
-        `${problems.length === 0 ? 'PASS' : 'FAIL'} ${await writeSceneSheet(scene.name, screenshots)}`,
-      );
-      for (const problem of new Set(problems)) console.log(`  ${problem.slice(0, 600)}`);
-      if (problems.length > 0) process.exitCode = 1;
-    }
+    const semaphore = new Semaphore(availableParallelism());
+    const screenshotsByScene = await Promise.all(
+      scenes.map((scene) => semaphore.runExclusive(() => captureAndReportScene(context, scene, variants))),
+    );
+    for (const variant of variants) await writeVariantSheets(variant.name, screenshotsByScene.flat());
   } finally {
     await browser.close();
   }
 
-  for (const variant of variants) await writeVariantSheets(variant.name, allScreenshots);
   console.log(`Contact sheets by variant: ${path.join(options.output, 'sheets')}`);
 }
 
