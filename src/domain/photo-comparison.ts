@@ -58,7 +58,7 @@ export function findDefaultPair(
 }
 
 /** Returns the records of every spot that holds one of `records`, each once. */
-export function listRelatedRecords(
+function listRelatedRecords(
   records: readonly RecordWithPhotos[],
   spots: readonly Spot<RecordWithPhotos>[],
 ): RecordWithPhotos[] {

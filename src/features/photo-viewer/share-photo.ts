@@ -3,7 +3,7 @@ import { ResultAsync } from 'neverthrow';
 import { createExportFileUri, shareExportFile, type ShareExportError } from '@/services/export-files';
 import type { Services } from '@/services/services';
 
-export type SharePhotoError = ShareExportError | { type: 'copyFailed'; cause: unknown };
+type SharePhotoError = ShareExportError | { type: 'copyFailed'; cause: unknown };
 
 /** Shares a copy of the full-size file under `fileName`, because the stored name is a hash. */
 export function sharePhoto(

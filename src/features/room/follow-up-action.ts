@@ -9,7 +9,7 @@ import type { TimePoint } from '@/domain/time-point';
 import { routes } from '@/features/navigation/routes';
 import { getRecordTitle } from '@/i18n/labels';
 
-export type FollowUpAction = { icon: LucideIcon; label: string; accessibilityLabel: string; route: Href };
+type FollowUpAction = { icon: LucideIcon; label: string; accessibilityLabel: string; route: Href };
 
 /** Returns the action that adds a record at `timePoint` and links it to `earlierRecord`. */
 export function getFollowUpAction(

@@ -94,7 +94,7 @@ test('a charge on two spots shows its amount once', async () => {
   addLink(services, charge, addRecord(services, rooms.kitchen));
   await openKitchen(fixture);
 
-  expect(await screen.findByText('Same charge as above')).toBeOnTheScreen();
+  expect(await screen.findByText('Shared with another spot')).toBeOnTheScreen();
   expect(screen.getAllByText('¥21,600')).toHaveLength(1);
 });
 

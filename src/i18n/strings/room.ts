@@ -15,7 +15,7 @@ export const roomStrings = defineStrings({
     notLinked: 'not linked',
     noLink: 'No link',
     sharedCharge: 'For {{spotCount}} spots',
-    repeatedCharge: 'Same charge as above',
+    repeatedCharge: 'Shared with another spot',
     emptyTitle: 'No records here yet',
     emptyMessage: 'Start with a photo of the whole room, then any scratches or stains.',
     emptyWholeHomeMessage:
@@ -35,7 +35,7 @@ export const roomStrings = defineStrings({
     notLinked: '関連付けなし',
     noLink: '関連なし',
     sharedCharge: '{{spotCount}}か所分',
-    repeatedCharge: '上と同じ請求',
+    repeatedCharge: '他の箇所と共通',
     emptyTitle: 'まだ記録がありません',
     emptyMessage: 'まずは部屋全体から撮影しましょう。',
     emptyWholeHomeMessage: 'クリーニングや鍵交換、精算書の写真など、部屋を特定しない記録をここに残せます。',

@@ -7,10 +7,10 @@ const MOVE_STEP_COUNT = 20;
 /** Longer than the time over which the gesture library averages a velocity. */
 const HOLD_MS = 200;
 
-export type TouchPath = { from: Point; to: Point };
+type TouchPath = { from: Point; to: Point };
 
 /** Moves one finger along each of `paths` at the same time, and lifts them at rest, so that nothing has momentum. */
-export async function dragFingers(page: Page, paths: TouchPath[]): Promise<void> {
+async function dragFingers(page: Page, paths: TouchPath[]): Promise<void> {
   const session = await page.context().newCDPSession(page);
   const getTouchPoints = (progress: number): Point[] =>
     paths.map(({ from, to }, id) => ({
