@@ -132,3 +132,10 @@ test('a photo still opens after the path of the document directory changes', asy
   const [{ fileUri }] = listDraftPhotos(services.database, draftKey);
   expect(getPhotoFileStatus(services.fileStorage, fileUri)).toBe('ready');
 });
+
+test('a selection that Android delivers for a deleted draft leaves no picker copy', async () => {
+  const { device, services } = await createTestServices();
+  device.photoPicker.pendingPhotos = createLibraryPhotos(2);
+  await importInterruptedPick(services);
+  expect(device.fileStorage.listFilePaths(device.fileStorage.getCacheUri(''))).toEqual([]);
+});

@@ -54,6 +54,8 @@ export async function importInterruptedPick(services: PickerServices): Promise<v
   const request = getSetting(services.database, 'pickerRequest');
   if (request !== null && getDraft(services.database, request.draftKey) !== null) {
     await importPickedPhotos(services, pickedPhotos, request);
+  } else {
+    deletePickerCopies(services, pickedPhotos);
   }
 }
 
@@ -84,7 +86,11 @@ async function importPickedPhotos(
     }
   }
 
-  // The picker's copies hold the original metadata, location included.
-  for (const { uri } of pickedPhotos) deleteTemporaryFile(services.fileStorage, uri);
+  deletePickerCopies(services, pickedPhotos);
   return summary;
+}
+
+/** The picker's copies hold the original metadata, location included. */
+function deletePickerCopies({ fileStorage }: PhotoServices, pickedPhotos: PickedPhoto[]): void {
+  for (const { uri } of pickedPhotos) deleteTemporaryFile(fileStorage, uri);
 }
