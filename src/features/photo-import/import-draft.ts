@@ -42,12 +42,15 @@ export async function pickImportPhotos(
 
   const selectionLimit = MAX_IMPORT_PHOTO_COUNT - storedCount.value;
   const picked = await pickPhotosIntoDraft(services, { ...options, draftKey, selectionLimit });
-  // An empty draft that outlives a failure here is never shown.
+  // A failure is ignored, because an empty draft is never shown.
   runInTransaction(services, (transaction) => deleteDraftIfEmpty(transaction, draftKey));
   return picked;
 }
 
-/** Files `photoIds` as new Photo-only records at `location` and returns the number of photos filed. */
+/**
+ * Creates Photo-only records at `location` from `photoIds` and returns the number of assigned photos.
+ * An emptied draft is kept, because the picker can still be delivering photos to it.
+ */
 export function assignImportPhotos(
   services: Services,
   location: RecordLocation,
@@ -67,7 +70,6 @@ export function assignImportPhotos(
       insertRecord(transaction, record);
       moveDraftPhotosToRecord(transaction, recordPhotos, record.id);
     }
-    deleteDraftIfEmpty(transaction, draftKey);
     return photos.length;
   });
 }

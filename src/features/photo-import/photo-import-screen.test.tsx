@@ -120,3 +120,15 @@ test('a cancelled picker leaves no draft', async () => {
   const { services, residence } = await openImport([]);
   expect(listDrafts(services.database, residence.id)).toEqual([]);
 });
+
+test('filing the last photos while the picker is still delivering loses none of its selection', async () => {
+  const { device } = await openImport(createMoveInPhotos(1));
+  let deliverSelection;
+  device.photoPicker.queueSelection(new Promise((resolve) => (deliverSelection = resolve)));
+  await pressButton('Choose more photos');
+  await pressButton(/^Select all/);
+  await assignSelection('Kitchen');
+  deliverSelection(createMoveInPhotos(2));
+  await advanceTime(0);
+  expect(await screen.findAllByRole('checkbox')).toHaveLength(2);
+});
