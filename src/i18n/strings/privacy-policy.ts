@@ -14,7 +14,7 @@ export const privacyPolicyStrings = defineStrings({
       },
       photos: {
         title: 'Camera and photos',
-        body: 'The camera is used only while a capture screen is open. From your photo library the app receives only the photos that you choose. It keeps a resized copy of each photo and its capture time. It does not use, keep or export location data, and its copies carry none. It does not use the microphone.',
+        body: 'The camera is used only while a capture screen is open. From your photo library the app receives only the photos that you choose. It keeps a resized copy of each photo and its capture time. It does not use or export location data, and the copies that it keeps carry none. The temporary copy of a photo that you choose is deleted after the import or, if that is interrupted, the next time the app starts. It does not use the microphone.',
       },
       network: {
         title: 'Network use and purchases',
@@ -22,7 +22,7 @@ export const privacyPolicyStrings = defineStrings({
       },
       sharing: {
         title: 'What you share',
-        body: 'A PDF, a photo or a backup leaves the app only when you share or save it, and goes only where you choose. These files are not encrypted, so anyone who has one can read it. The app’s temporary copies of them are removed the first time you open it after a day has passed.',
+        body: 'A PDF, a photo or a backup leaves the app only when you share or save it, and goes only where you choose. These files are not encrypted, so anyone who has one can read it. The app’s temporary copies of them are kept for a day after you last share them, and removed the next time the app starts.',
       },
       systemBackup: {
         title: 'Your phone’s own backups',
@@ -55,7 +55,7 @@ export const privacyPolicyStrings = defineStrings({
       },
       photos: {
         title: 'カメラと写真',
-        body: 'カメラは撮影画面を開いている間だけ使用します。写真ライブラリからは、ご自身が選んだ写真だけを受け取ります。本アプリは、写真を縮小したコピーと撮影日時を保存します。位置情報の利用・保存・書き出しは行わず、コピーにも位置情報は含まれません。マイクは使用しません。',
+        body: 'カメラは撮影画面を開いている間だけ使用します。写真ライブラリからは、ご自身が選んだ写真だけを受け取ります。本アプリは、写真を縮小したコピーと撮影日時を保存します。位置情報の利用や書き出しは行わず、保存するコピーにも位置情報は含まれません。選んだ写真の一時的なコピーは、取り込みのあと（中断した場合は次回の起動時）に削除されます。マイクは使用しません。',
       },
       network: {
         title: '通信と購入',
@@ -63,7 +63,7 @@ export const privacyPolicyStrings = defineStrings({
       },
       sharing: {
         title: '共有する情報',
-        body: 'PDF、写真、バックアップが本アプリの外に出るのは、ご自身が共有または保存したときだけで、送り先もご自身が選んだ先に限られます。これらのファイルは暗号化されていないため、受け取った人は内容を読めます。本アプリ内の一時的なコピーは、1日が過ぎたあと最初に本アプリを開いたときに削除されます。',
+        body: 'PDF、写真、バックアップが本アプリの外に出るのは、ご自身が共有または保存したときだけで、送り先もご自身が選んだ先に限られます。これらのファイルは暗号化されていないため、受け取った人は内容を読めます。本アプリ内の一時的なコピーは、最後に共有してから1日が過ぎたあと、本アプリを起動し直したときに削除されます。',
       },
       systemBackup: {
         title: '端末のバックアップ機能',
