@@ -1,10 +1,7 @@
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
-import DoorOpen from 'lucide-react-native/icons/door-open';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/button';
-import { EmptyState } from '@/components/empty-state';
 import { navigateBack } from '@/components/navigate-back';
 import { Screen } from '@/components/screen';
 import { ScreenBody } from '@/components/screen-body';
@@ -22,6 +19,7 @@ import { TIME_POINTS } from '@/domain/time-point';
 import { useDatabaseQuery } from '@/features/data/use-database-query';
 import { NotFoundScreen } from '@/features/navigation/not-found-screen';
 import { routes } from '@/features/navigation/routes';
+import { NoRoomsState } from '@/features/room-management/no-rooms-state';
 
 import { CaptureCamera } from './capture-camera';
 import { CaptureSummary } from './capture-summary';
@@ -83,14 +81,11 @@ function CaptureRun({ plan, firstRoomPlan, firstStep }: CaptureRunProps): ReactE
 }
 
 function NoRoomsScreen(): ReactElement {
-  const { t } = useTranslation();
   return (
     <Screen>
       <ScreenHeader title="" exitType="close" />
       <ScreenBody>
-        <EmptyState icon={DoorOpen} title={t('capture.noRooms.title')} message={t('capture.noRooms.message')}>
-          <Button label={t('capture.noRooms.action')} onPress={() => router.replace(routes.manageRooms())} />
-        </EmptyState>
+        <NoRoomsState onAddRoom={() => router.replace(routes.manageRooms())} />
       </ScreenBody>
     </Screen>
   );

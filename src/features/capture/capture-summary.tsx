@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
-import { Icon } from '@/components/icon';
+import { IconCircle } from '@/components/icon-circle';
 import { InlineMessage } from '@/components/inline-message';
 import { ListGroup } from '@/components/list-group';
 import { ListRow } from '@/components/list-row';
@@ -15,7 +15,7 @@ import { Screen } from '@/components/screen';
 import { ScreenBody } from '@/components/screen-body';
 import { SectionLabel } from '@/components/section-label';
 import { getRoomIcon } from '@/components/term-icons';
-import { radius, spacing, useColors } from '@/components/theme';
+import { radius, spacing } from '@/components/theme';
 import { useAnnouncement } from '@/components/use-announcement';
 import {
   countReferences,
@@ -37,7 +37,6 @@ import { useDateHint } from './use-date-hint';
 /** The end of a run: what remains, each item leading back into the camera, and what was recorded. */
 export function CaptureSummary({ flow }: { flow: CaptureFlow }): ReactElement {
   const { t } = useTranslation();
-  const colors = useColors();
   const { plan, shutter } = flow;
   const { shots } = shutter;
   const dateHint = useDateHint(plan);
@@ -58,14 +57,7 @@ export function CaptureSummary({ flow }: { flow: CaptureFlow }): ReactElement {
         }
       >
         <View style={styles.heading}>
-          <View style={[styles.iconCircle, { backgroundColor: colors[`${plan.timePoint}Tint`] }]}>
-            <Icon
-              icon={shots.length > 0 ? Check : SkipForward}
-              color={plan.timePoint}
-              size={30}
-              strokeWidth={2.5}
-            />
-          </View>
+          <IconCircle icon={shots.length > 0 ? Check : SkipForward} isInverted={shots.length > 0} />
           <AppText role="heading" variant="subtitle" isCentered>
             {title}
           </AppText>
@@ -145,14 +137,6 @@ function RecordedRoomRow({ roomPlan, shots, onSelect }: RecordedRoomRowProps): R
 }
 
 const styles = StyleSheet.create({
-  heading: { alignItems: 'center', gap: spacing.xs, paddingTop: spacing.xl, paddingBottom: spacing.sm },
-  iconCircle: {
-    width: 64,
-    height: 64,
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginBottom: spacing.sm,
-    borderRadius: radius.round,
-  },
+  heading: { alignItems: 'center', gap: spacing.xs, paddingTop: spacing.lg, paddingBottom: spacing.sm },
   thumbnail: { width: 44, height: 44, borderRadius: radius.thumbnail },
 });

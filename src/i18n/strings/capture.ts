@@ -64,11 +64,6 @@ export const captureStrings = defineStrings({
         message: 'Every photo is kept. Tap Done, or undo the last shot.',
       },
     },
-    noRooms: {
-      title: 'No rooms yet',
-      message: 'Photos are recorded room by room. Add a room to start.',
-      action: 'Add a room',
-    },
     denied: {
       title: 'Camera access is off',
       message: 'Allow it to take photos here. You can still choose from your library.',
@@ -165,11 +160,6 @@ export const captureStrings = defineStrings({
         title: '写真の枚数が上限に達しました',
         message: '撮った写真はすべて残っています。「完了」を押すか、直前の1枚を取り消してください。',
       },
-    },
-    noRooms: {
-      title: '部屋がまだありません',
-      message: '写真は部屋ごとに記録します。まず部屋を追加してください。',
-      action: '部屋を追加',
     },
     denied: {
       title: 'カメラへのアクセスがオフです',
