@@ -2,6 +2,7 @@ import { err, type Result } from 'neverthrow';
 import { z } from 'zod';
 
 import { MAX_PHOTOS_PER_RECORD, SEVERITIES, SYMPTOMS, type ConditionRecord } from './condition-record';
+import type { PhotoContent } from './photo';
 import { hasDescription, parseRecordTexts, recordTextsSchema, type RecordTextErrors } from './record-texts';
 import { ROOM_PARTS } from './room-part';
 import { TIME_POINTS } from './time-point';
@@ -17,6 +18,8 @@ export const recordFormSchema = recordTextsSchema.extend({
   earlierRecordIds: z.array(z.string()),
   /** Saved photos that are deleted when the form is saved. */
   removedPhotoIds: z.array(z.string()),
+  /** Pairs a removed photo with the added photo that takes its position and its retake pairing. */
+  photoReplacements: z.array(z.object({ photoId: z.string(), replacementId: z.string() })),
 });
 export type RecordForm = z.infer<typeof recordFormSchema>;
 
@@ -39,7 +42,24 @@ export function toRecordForm(record: RecordFields, earlierRecordIds: readonly st
     billedOn: record.billedOn,
     earlierRecordIds: [...earlierRecordIds],
     removedPhotoIds: [],
+    photoReplacements: [],
   };
+}
+
+/** Returns the photos that the record has once the form is saved, in order. */
+export function listFormPhotos(
+  savedPhotos: readonly PhotoContent[],
+  addedPhotos: readonly PhotoContent[],
+  { removedPhotoIds, photoReplacements }: Pick<RecordForm, 'removedPhotoIds' | 'photoReplacements'>,
+): PhotoContent[] {
+  const retainedPhotos = savedPhotos.flatMap((photo) => {
+    if (!removedPhotoIds.includes(photo.id)) return photo;
+    const replacementId = photoReplacements.find(({ photoId }) => photoId === photo.id)?.replacementId;
+    return addedPhotos.find(({ id }) => id === replacementId) ?? [];
+  });
+  // Excludes the replacements. Just after Save, both lists can also hold one photo until the draft reloads.
+  const appendedPhotos = addedPhotos.filter(({ id }) => !retainedPhotos.some((photo) => photo.id === id));
+  return [...retainedPhotos, ...appendedPhotos];
 }
 
 export function findContentError(photoCount: number, isDescribed: boolean): RecordContentError | null {

@@ -13,8 +13,8 @@ export type DraftPicker = {
   /** Null while no photo is being imported. */
   progress: ImportProgress | null;
   problem: PickProblem | null;
-  /** The draft must be stored first. Resolves with the number of imported photos. */
-  pickPhotos(selectionLimit: number): Promise<number>;
+  /** The draft must be stored first. Resolves with the IDs of the imported photos. */
+  pickPhotos(selectionLimit: number): Promise<string[]>;
   /** Keeps the photos that are already imported. */
   cancelImport(): void;
   dismissProblem(): void;
@@ -29,8 +29,8 @@ export function useDraftPicker(draftKey: string): DraftPicker {
   const [progress, setProgress] = useState<ImportProgress | null>(null);
   const [problem, setProblem] = useState<PickProblem | null>(null);
 
-  async function pickPhotos(selectionLimit: number): Promise<number> {
-    if (abortControllerRef.current !== null) return 0;
+  async function pickPhotos(selectionLimit: number): Promise<string[]> {
+    if (abortControllerRef.current !== null) return [];
     abortControllerRef.current = new AbortController();
     setIsBusy(true);
     setProblem(null);
@@ -44,7 +44,7 @@ export function useDraftPicker(draftKey: string): DraftPicker {
     setIsBusy(false);
     setProgress(null);
     setProblem(getPickProblemMessage(t, result));
-    return result.isOk() ? result.value.importedPhotos.length : 0;
+    return result.isOk() ? result.value.importedPhotos.map(({ id }) => id) : [];
   }
 
   return {

@@ -16,14 +16,14 @@ export type PhotoActionOptions = {
   session: DraftSession;
   /** The camera shows these as the destination of its shots. */
   cameraLabels: { title: string; subtitle: string };
-  /** Called for a photo that the draft did not add. */
-  onRemoveSavedPhoto?(photoId: string): void;
+  /** Called for a photo that the draft did not add. `replacementId` is the draft photo that replaces it. */
+  onRemoveSavedPhoto?(photoId: string, replacementId?: string): void;
 };
 
 type PhotoActions = {
   isCameraRefused: boolean;
   takePhotos(maxPhotoCount: number): Promise<void>;
-  choosePhotos(selectionLimit: number): Promise<number>;
+  choosePhotos(selectionLimit: number): Promise<string[]>;
   /** Asks first when the photo would be lost at once and for good. */
   removePhoto(photo: PhotoContent): Promise<void>;
   /** Offers to replace or remove an unreadable photo. */
@@ -49,15 +49,15 @@ export function usePhotoActions({
     router.navigate(routes.draftCamera({ draftKey: session.draftKey, maxPhotoCount, ...cameraLabels }));
   }
 
-  async function choosePhotos(selectionLimit: number): Promise<number> {
+  async function choosePhotos(selectionLimit: number): Promise<string[]> {
     Keyboard.dismiss();
-    return session.storeContent() ? session.picker.pickPhotos(selectionLimit) : 0;
+    return session.storeContent() ? session.picker.pickPhotos(selectionLimit) : [];
   }
 
-  function releasePhoto(photo: PhotoContent): void {
+  function releasePhoto(photo: PhotoContent, replacementId?: string): void {
     if (isDraftPhoto(photo))
       removeDraftPhoto(services, photo.id).orTee(() => showError(t('common.deleteFailed')));
-    else onRemoveSavedPhoto?.(photo.id);
+    else onRemoveSavedPhoto?.(photo.id, replacementId);
   }
 
   async function removePhoto(photo: PhotoContent): Promise<void> {
@@ -82,8 +82,10 @@ export function usePhotoActions({
         { label: t('drafts.photos.replaceAction'), value: 'replace' },
       ],
     });
-    const isReplaced = choice === 'replace' && (await choosePhotos(1)) > 0;
-    if (isReplaced || choice === 'remove') releasePhoto(photo);
+    if (choice === 'remove') releasePhoto(photo);
+    if (choice !== 'replace') return;
+    const [replacementId] = await choosePhotos(1);
+    if (replacementId !== undefined) releasePhoto(photo, replacementId);
   }
 
   return { isCameraRefused: isRefused, takePhotos, choosePhotos, removePhoto, repairPhoto };

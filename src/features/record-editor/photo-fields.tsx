@@ -38,6 +38,17 @@ export function PhotoFields({
     subtitle: joinLabels(t, [t(`terms.timePoint.${timePoint}`), data.residence.name]),
   };
 
+  function removeSavedPhoto(photoId: string, replacementId?: string): void {
+    if (replacementId !== undefined)
+      setValue('photoReplacements', [...getValues('photoReplacements'), { photoId, replacementId }]);
+    setValue('removedPhotoIds', [...getValues('removedPhotoIds'), photoId]);
+  }
+
+  function undoRemovals(): void {
+    setValue('removedPhotoIds', []);
+    setValue('photoReplacements', []);
+  }
+
   return (
     <>
       <DraftPhotoGrid
@@ -45,9 +56,7 @@ export function PhotoFields({
         photos={photos}
         cameraLabels={cameraLabels}
         onNoticeShown={onNoticeShown}
-        onRemoveSavedPhoto={(photoId) =>
-          setValue('removedPhotoIds', [...getValues('removedPhotoIds'), photoId])
-        }
+        onRemoveSavedPhoto={removeSavedPhoto}
       />
       {!session.hasPhotosInProgress && <ContentErrorMessage control={control} photoCount={photos.length} />}
       {removedCount > 0 && (
@@ -55,7 +64,7 @@ export function PhotoFields({
           icon={Trash}
           message={t('recordEditor.removedPhotos', { count: removedCount })}
           actionLabel={t('recordEditor.undoRemoval')}
-          onPress={() => setValue('removedPhotoIds', [])}
+          onPress={undoRemovals}
         />
       )}
     </>

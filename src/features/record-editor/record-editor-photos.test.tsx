@@ -16,6 +16,7 @@ import { pressControl } from '../../../test/helpers/export-screen';
 import { advanceTime, answerDialog, renderApp } from '../../../test/helpers/render-app';
 import { createResidenceFixture, type ResidenceFixture } from '../../../test/helpers/residence-fixture';
 import { listSavedRecords } from '../../../test/helpers/saved-records';
+import { getFirstPhoto } from '../../../test/helpers/tenancy';
 
 const IMPORT_DELAY_MS = 60_000;
 
@@ -186,6 +187,24 @@ describe('an unreadable photo', () => {
     await pressControl('button', 'Save');
     expect(listSavedRecords(fixture)[0]?.photos).toEqual([]);
   });
+});
+
+test('the replacement of an unreadable photo is shown and saved in its position', async () => {
+  const { device, services, rooms } = fixture;
+  const record = addRecord(services, rooms.kitchen, { photos: [{}, {}] });
+  services.fileStorage.deleteFile(services.fileStorage.getDocumentUri(getFirstPhoto(record).fileUri));
+  await renderApp({ device, url: getEditRecordUrl(record) });
+  device.photoPicker.queueSelection(createLibraryPhotos(1));
+
+  await pressControl('button', 'Replace photo 1');
+  await answerDialog(device, 'Replace');
+  expect(await screen.findByRole('button', { name: /^Photo 1.*unknown/i })).toBeOnTheScreen();
+  await pressControl('button', 'Save');
+
+  expect(listSavedRecords(fixture)[0]?.photos).toMatchObject([
+    { captureSource: 'library' },
+    { id: record.photos[1]?.id },
+  ]);
 });
 
 test('pressing a photo opens the viewer at that photo', async () => {

@@ -10,7 +10,7 @@ import { Screen } from '@/components/screen';
 import { ScreenBody } from '@/components/screen-body';
 import { ScreenHeader } from '@/components/screen-header';
 import { hasFormChanges } from '@/domain/record-draft';
-import type { RecordForm } from '@/domain/record-form';
+import { listFormPhotos, type RecordForm } from '@/domain/record-form';
 import { DraftSaveMessage } from '@/features/drafts/draft-save-message';
 import { LeaveGuard } from '@/features/drafts/leave-guard';
 import { RestoredDraftNotice } from '@/features/drafts/restored-draft-notice';
@@ -33,14 +33,17 @@ export function RecordEditor({ openedDraft, data, onStartOver }: RecordEditorPro
   const { form, session, scrollRef, isClosing, scrollToPhotos, saveRecord, deleteRecord } =
     useRecordEditor(draft);
   const { control } = form;
-  const [timePoint, removedPhotoIds] = useWatch({ control, name: ['timePoint', 'removedPhotoIds'] });
+  const [timePoint, removedPhotoIds, photoReplacements] = useWatch({
+    control,
+    name: ['timePoint', 'removedPhotoIds', 'photoReplacements'],
+  });
 
   const isEdit = draft.target.type === 'edit';
   const isRecordDeleted = isEdit && data.savedRecord === null && !isClosing;
-  const keptPhotos = data.savedRecord?.photos.filter(({ id }) => !removedPhotoIds.includes(id)) ?? [];
-  // After Save, the record's query can reload before the draft's, so both can list one photo.
-  const addedPhotos = session.photos.filter(({ id }) => !keptPhotos.some((photo) => photo.id === id));
-  const photos = [...keptPhotos, ...addedPhotos];
+  const photos = listFormPhotos(data.savedRecord?.photos ?? [], session.photos, {
+    removedPhotoIds,
+    photoReplacements,
+  });
 
   return (
     <Screen>

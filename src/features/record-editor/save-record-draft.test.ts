@@ -1,5 +1,5 @@
 import { getDraft, listDraftPhotos } from '@/database/drafts';
-import { appendPhoto } from '@/database/photos';
+import { appendPhoto, getPhoto } from '@/database/photos';
 import { listLinksOfRecords } from '@/database/record-links';
 import { deleteRecords, getRecord, listRecords, moveRecords, updateRecord } from '@/database/records';
 import { deleteRoom } from '@/database/rooms';
@@ -12,6 +12,7 @@ import { storeDraft } from '@/features/drafts/draft-storage';
 import { addLink, addRecord, addResidence } from '../../../test/helpers/builders';
 import { addDraftPhotos } from '../../../test/helpers/draft-photos';
 import { createResidenceFixture, type ResidenceFixture } from '../../../test/helpers/residence-fixture';
+import { getFirstPhoto } from '../../../test/helpers/tenancy';
 import { openRecordDraft } from './open-record-draft';
 import { saveRecordDraft } from './save-record-draft';
 
@@ -108,6 +109,62 @@ test('a failure at the last statement leaves the record and the draft as they we
   expect(saveRecordDraft(services, draft)).toMatchObject({ error: { type: 'databaseFailed' } });
   expect(getRecord(services.database, record.id)).toEqual(record);
   expect(listDraftPhotos(services.database, draftKey)).toHaveLength(1);
+});
+
+describe('a replaced photo', () => {
+  let moveInRecord: RecordWithPhotos;
+  let retakeRecord: RecordWithPhotos;
+
+  beforeEach(() => {
+    const { services, rooms } = fixture;
+    moveInRecord = addRecord(services, rooms.kitchen, { photos: [{}, {}] });
+    const photos = [{ referencePhotoId: getFirstPhoto(moveInRecord).id }];
+    retakeRecord = addRecord(services, rooms.kitchen, { timePoint: 'preMoveOut', photos });
+    addLink(services, retakeRecord, moveInRecord);
+  });
+
+  /** Returns the ID of the replacement. */
+  async function replaceFirstPhoto(
+    record: RecordWithPhotos,
+    earlierRecordIds: string[] = [],
+  ): Promise<string> {
+    const draft = storeChanges(createEditDraft(record, earlierRecordIds), {});
+    const [replacementId = ''] = await addDraftPhotos(fixture, getRecordDraftKey(draft.target), 1);
+    const photoId = getFirstPhoto(record).id;
+    saveAndRead(
+      storeChanges(draft, { removedPhotoIds: [photoId], photoReplacements: [{ photoId, replacementId }] }),
+    );
+    return replacementId;
+  }
+
+  test('passes its position to the replacement', async () => {
+    const replacementId = await replaceFirstPhoto(moveInRecord);
+    expect(getRecord(fixture.services.database, moveInRecord.id)?.photos).toMatchObject([
+      { id: replacementId },
+      { id: moveInRecord.photos[1]?.id },
+    ]);
+  });
+
+  test('passes its retake to the replacement', async () => {
+    const replacementId = await replaceFirstPhoto(moveInRecord);
+    expect(getPhoto(fixture.services.database, getFirstPhoto(retakeRecord).id)?.referencePhotoId).toBe(
+      replacementId,
+    );
+  });
+
+  test('passes its reference photo to the replacement', async () => {
+    const replacementId = await replaceFirstPhoto(retakeRecord, [moveInRecord.id]);
+    expect(getPhoto(fixture.services.database, replacementId)?.referencePhotoId).toBe(
+      getFirstPhoto(moveInRecord).id,
+    );
+  });
+
+  test('is only deleted when the replacement was removed from the draft', () => {
+    const photoId = getFirstPhoto(moveInRecord).id;
+    const photoReplacements = [{ photoId, replacementId: 'removed' }];
+    const draft = storeEdit(moveInRecord, { removedPhotoIds: [photoId], photoReplacements });
+    expect(saveAndRead(draft)?.photos).toEqual([moveInRecord.photos[1]]);
+  });
 });
 
 describe('a stale draft', () => {

@@ -1,6 +1,7 @@
 import { err, type Result } from 'neverthrow';
 
 import { deleteDraft, moveDraftPhotosToRecord } from '@/database/drafts';
+import { transferPhotoPosition } from '@/database/photo-replacement';
 import { deletePhotos } from '@/database/photos';
 import { setRecordLinks } from '@/database/record-links';
 import { getRecord, insertRecord, updateRecord } from '@/database/records';
@@ -52,8 +53,10 @@ function applyRecordDraft(
     const record = { ...fields, id: recordId, residenceId, createdAt, updatedAt: savedAt };
     if (savedRecord === null) insertRecord(transaction, record);
     else updateRecord(transaction, record);
-    deletePhotos(transaction, removedPhotoIds);
     moveDraftPhotosToRecord(transaction, addedPhotos, recordId);
+    for (const { photoId, replacementId } of form.photoReplacements)
+      transferPhotoPosition(transaction, photoId, replacementId);
+    deletePhotos(transaction, removedPhotoIds);
     setRecordLinks(transaction, recordId, form.earlierRecordIds);
     deleteDraft(transaction, draftKey);
   });
