@@ -73,8 +73,7 @@ export function parseRecordForm(form: RecordForm, photoCount: number): Result<Re
   const contentError = findContentError(photoCount, hasDescription(form));
   if (contentError !== null) return err(contentError);
 
-  const { roomId, timePoint, roomPart, symptom, severity } = form;
-  const billedOn = timePoint === 'postBilling' ? form.billedOn : null;
+  const { roomId, timePoint, roomPart, symptom, severity, billedOn } = form;
   return parseRecordTexts(form)
     .map((texts) => ({ ...texts, roomId, timePoint, roomPart, symptom, severity, billedOn }))
     .mapErr((errors) => ({ type: 'invalidText', errors }));

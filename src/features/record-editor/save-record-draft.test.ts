@@ -72,8 +72,10 @@ test('an amount alone is not content', () => {
   expect(result).toMatchObject({ error: { type: 'noContent' } });
 });
 
-test('the date of a bill is dropped at another time point', () => {
-  expect(saveAndRead(storeNewDraft({ memo: 'Stain', billedOn: '2027-04-10' }))?.billedOn).toBeNull();
+test('a change of time point keeps the date of the bill', () => {
+  const billedOn = '2027-04-10';
+  const record = addRecord(fixture.services, fixture.rooms.kitchen, { timePoint: 'postBilling', billedOn });
+  expect(saveAndRead(storeEdit(record, { timePoint: 'preMoveOut' }))).toMatchObject({ billedOn });
 });
 
 test('an edit keeps createdAt and sets updatedAt', () => {
