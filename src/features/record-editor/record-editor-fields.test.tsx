@@ -134,6 +134,21 @@ describe('fields', () => {
     ]);
   });
 
+  test('the item name of a move-in record can be cleared and typed again', async () => {
+    await openRecord(addRecord(fixture.services, fixture.rooms.kitchen, { claimItemName: 'Floor' }));
+    await typeText('Item', '');
+    expect(screen.getByLabelText('Item')).toBeOnTheScreen();
+  });
+
+  test('an invalid amount still blocks Save after a change of time point', async () => {
+    await openNewRecord();
+    await typeText('Memo', 'Stain');
+    await typeText('Claimed amount', '12.5');
+    await pressControl('radio', 'After billing');
+    await pressControl('button', 'Save');
+    expect(screen.getByRole('alert', { name: /no decimal point/ })).toBeOnTheScreen();
+  });
+
   test('choosing a room that lacks the part clears the part', async () => {
     await openNewRecord();
     await pressControl('button', 'Part, Not set');

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -42,9 +42,12 @@ export function BillFields({ control }: FieldProps): ReactElement {
   const { field: billedOn } = useController({ control, name: 'billedOn' });
   const isPostBilling = useWatch({ control, name: 'timePoint' }) === 'postBilling';
   const hasItemName = useWatch({ control, name: 'claimItemName', compute: (itemName) => itemName !== '' });
+  // Without this state, deleting the last character would unmount the focused field.
+  const [hadItemName, setHadItemName] = useState(hasItemName);
+  if (hasItemName && !hadItemName) setHadItemName(true);
   return (
     <>
-      {(isPostBilling || hasItemName) && <FormTextField control={control} name="claimItemName" />}
+      {(isPostBilling || hadItemName) && <FormTextField control={control} name="claimItemName" />}
       {isPostBilling && (
         <>
           <FormTextField control={control} name="claimAmountText" />
