@@ -60,3 +60,8 @@ test('takePicture rejects when the library returns undefined', async () => {
   mockTakePictureAsync.mockResolvedValue(undefined);
   await expect(renderCamera()?.takePicture()).rejects.toThrow('returned undefined');
 });
+
+test('takePicture rejects when iOS could not write the file', async () => {
+  mockTakePictureAsync.mockResolvedValue({ uri: null, width: 3024, height: 4032 });
+  await expect(renderCamera()?.takePicture()).rejects.toThrow('returned no uri');
+});

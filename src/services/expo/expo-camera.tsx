@@ -33,6 +33,8 @@ async function takePicture(cameraView: CameraView | null): Promise<string> {
   const picture = await cameraView?.takePictureAsync({ skipProcessing: true });
   if (picture === undefined)
     throw new Error('takePictureAsync returned undefined: the camera view is not mounted');
+  // Despite the declared type, iOS resolves with no `uri` when the write fails, as it does on a full disk.
+  if (!picture.uri) throw new Error('takePictureAsync returned no uri: the file could not be written');
   return picture.uri;
 }
 
