@@ -44,6 +44,11 @@ test('the view captures at 4:3 and follows the device orientation', () => {
   expect(mockViewProps).toMatchObject({ ratio: '4:3', responsiveOrientationWhenOrientationLocked: true });
 });
 
+test('the view does not flash the window at the shutter', () => {
+  renderCamera();
+  expect(mockViewProps.animateShutter).toBe(false);
+});
+
 test('the view forwards the torch and the zoom', () => {
   renderCamera();
   expect(mockViewProps).toMatchObject({ enableTorch: true, zoom: 0.2 });

@@ -20,6 +20,8 @@ function ExpoCameraView({ ref, style, isTorchOn, zoom, onReady, onError }: Camer
       facing="back"
       ratio="4:3"
       responsiveOrientationWhenOrientationLocked
+      // Android's animation covers the whole window in white, and can leave it so if this view unmounts meanwhile.
+      animateShutter={false}
       enableTorch={isTorchOn}
       zoom={zoom}
       onCameraReady={onReady}
