@@ -1,6 +1,7 @@
 import { render } from '@testing-library/react-native';
 import { Camera, type CameraViewProps, type PermissionResponse } from 'expo-camera';
 import { createRef } from 'react';
+import { Platform } from 'react-native';
 
 import type { CameraHandle } from '../camera';
 import { expoCamera } from './expo-camera';
@@ -49,9 +50,14 @@ test('the view does not flash the window at the shutter', () => {
   expect(mockViewProps.animateShutter).toBe(false);
 });
 
-test('the view forwards the torch and the zoom', () => {
+test('the view forwards the torch', () => {
   renderCamera();
-  expect(mockViewProps).toMatchObject({ enableTorch: true, zoom: 0.2 });
+  expect(mockViewProps.enableTorch).toBe(true);
+});
+
+test('the zoom starts above the range that Android ignores', () => {
+  renderCamera();
+  expect(mockViewProps.zoom).toBeCloseTo(Platform.OS === 'android' ? 0.3 : 0.2);
 });
 
 test('takePicture returns the URI of the unprocessed file', async () => {

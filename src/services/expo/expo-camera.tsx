@@ -1,7 +1,10 @@
 import { Camera as CameraPermissions, CameraView, type PermissionResponse } from 'expo-camera';
 import { useImperativeHandle, useRef, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 
 import type { Camera, CameraPermission, CameraViewProps } from '../camera';
+
+const ANDROID_ZOOM_OFFSET = 0.1;
 
 export const expoCamera: Camera = {
   getPermission: async () => toCameraPermission(await CameraPermissions.getCameraPermissionsAsync()),
@@ -23,7 +26,7 @@ function ExpoCameraView({ ref, style, isTorchOn, zoom, onReady, onError }: Camer
       // Android's animation covers the whole window in white, and can leave it so if this view unmounts meanwhile.
       animateShutter={false}
       enableTorch={isTorchOn}
-      zoom={zoom}
+      zoom={toNativeZoom(zoom)}
       onCameraReady={onReady}
       onMountError={() => onError()}
     />
@@ -38,6 +41,14 @@ async function takePicture(cameraView: CameraView | null): Promise<string> {
   // Despite the declared type, iOS resolves with no `uri` when the write fails, as it does on a full disk.
   if (!picture.uri) throw new Error('takePictureAsync returned no uri: the file could not be written');
   return picture.uri;
+}
+
+/**
+ * iOS magnifies by maximum ** zoom. Android magnifies by zoom * maximum, but at least 1, so with the usual
+ * maximum of 8 or 10 it ignores a `zoom` up to about ANDROID_ZOOM_OFFSET.
+ */
+function toNativeZoom(zoom: number): number {
+  return Platform.OS === 'android' && zoom > 0 ? Math.min(1, zoom + ANDROID_ZOOM_OFFSET) : zoom;
 }
 
 function toCameraPermission({ granted, canAskAgain }: PermissionResponse): CameraPermission {
