@@ -53,8 +53,7 @@ export function createBillTable(locale: ReportLocale, model: ReportModel): Block
   const createLinkColumn = (timePoint: Exclude<TimePoint, 'postBilling'>): Column<ReportRecord> => ({
     title: t(`report.cover.linkedRecords.${timePoint}`),
     widthShare: 17,
-    getText: (line) =>
-      formatRecordNumbers(locale, filterByTimePoint(line.earlierRecords, timePoint)) || NO_VALUE,
+    getText: (line) => formatRecordNumbers(locale, listSpotRecords(line, timePoint)) || NO_VALUE,
   });
   return createTable(model.billLines, [
     { title: t('report.cover.record'), widthShare: 10, getText: (line) => formatRecordNumber(locale, line) },
@@ -76,6 +75,12 @@ export function createBillTable(locale: ReportLocale, model: ReportModel): Block
       sumText: formatYen(sumClaimAmounts(model.billLines.map((line) => line.claimAmountYen))),
     },
   ]);
+}
+
+/** Includes the retakes of a linked move-in record, which the comparison shows beside `line` too. */
+function listSpotRecords(line: ReportRecord, timePoint: TimePoint): ReportRecord[] {
+  const records = new Set(line.earlierRecords.flatMap((record) => [record, ...record.laterRecords]));
+  return filterByTimePoint([...records], timePoint).sort((first, second) => first.number - second.number);
 }
 
 /** The header row is a heading, so it is repeated on each page. WebKit would split the rows of a real table. */

@@ -151,3 +151,18 @@ test('the comparison prints the amount of a charge on two spots once', () => {
     'shown earlier',
   ]);
 });
+
+test('a bill line that links to a move-in record lists the retake of that record on the cover', () => {
+  const source = createReportSource(
+    [
+      createSourceRecord('original'),
+      createSourceRecord('retake', { timePoint: 'preMoveOut' }),
+      createSourceRecord('charge', { timePoint: 'postBilling', claimAmountYen: 8000 }),
+    ],
+    [
+      ['retake', 'original'],
+      ['charge', 'original'],
+    ],
+  );
+  expect(getText(createPages(source).slice(0, 1))).toContain('No.1No.2¥8,000');
+});
