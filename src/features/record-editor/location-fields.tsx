@@ -11,10 +11,11 @@ import { getRoomOptions } from '@/components/room-options';
 import { TimePointSwitcher } from '@/components/time-point-switcher';
 import type { PhotoContent } from '@/domain/photo';
 import type { RecordForm } from '@/domain/record-form';
-import { canLinkRecords } from '@/domain/record-link';
 import type { Room } from '@/domain/room';
 import { getRoomParts, WHOLE_HOME_PARTS, type RoomPart } from '@/domain/room-part';
 import { findTimePointMismatch } from '@/domain/time-point-fit';
+import { useDatabaseQuery } from '@/features/data/use-database-query';
+import { countLinksRemovedByMove } from '@/features/record-selection/move-condition-records';
 import { getRoomName, getTimePointMismatchMessage } from '@/i18n/labels';
 import { useLanguage } from '@/i18n/use-language';
 
@@ -37,9 +38,14 @@ export function LocationFields({ control, recordId, data, photos }: LocationFiel
   const { field: roomId } = useController({ control, name: 'roomId' });
   const { field: roomPart } = useController({ control, name: 'roomPart' });
 
-  const { residence, rooms, laterRecords } = data;
-  const location = { residenceId: residence.id, roomId: roomId.value, timePoint: timePoint.value };
-  const unlinkedCount = laterRecords.filter((laterRecord) => !canLinkRecords(laterRecord, location)).length;
+  const { residence, rooms } = data;
+  const destination = {
+    room: { residenceId: residence.id, roomId: roomId.value },
+    timePoint: timePoint.value,
+  };
+  const unlinkedCount = useDatabaseQuery(['linksRemovedByMove', recordId, destination], ({ database }) =>
+    countLinksRemovedByMove(database, [recordId], destination),
+  );
   const [mismatch] = photos.flatMap(
     (photo) => findTimePointMismatch(photo.takenAt, timePoint.value, residence) ?? [],
   );

@@ -231,6 +231,15 @@ describe('links', () => {
     addLink(services, addRecord(services, rooms.kitchen, { timePoint: 'preMoveOut' }), record);
     await openRecord(record);
     await pressControl('radio', 'Before move-out');
-    expect(screen.getByText('Saving here removes the link from 1 later record.')).toBeOnTheScreen();
+    expect(screen.getByText('Saving here removes the link with 1 other record.')).toBeOnTheScreen();
+  });
+
+  test('a hint warns that a move removes the link to an earlier record', async () => {
+    const { services, rooms } = fixture;
+    const record = addRecord(services, rooms.kitchen, { timePoint: 'preMoveOut' });
+    addLink(services, record, addRecord(services, rooms.kitchen));
+    await openRecord(record);
+    await pressControl('radio', 'Move-in');
+    expect(screen.getByText('Saving here removes the link with 1 other record.')).toBeOnTheScreen();
   });
 });
