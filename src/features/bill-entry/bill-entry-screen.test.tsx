@@ -39,6 +39,16 @@ test('a preset implies its part and Whole home', async () => {
   ]);
 });
 
+test.each([
+  ['Wallpaper, 6 m²', 'wall'],
+  ['Insect screen', null],
+])('a Wallpaper line renamed to "%s" is saved with the part %p', async (claimItemName, roomPart) => {
+  await addLine('Wallpaper', '3000');
+  await typeText('Item', claimItemName);
+  await pressControl('button', 'Save');
+  expect(listSavedRecords(fixture)).toMatchObject([{ claimItemName, roomPart }]);
+});
+
 test('a free-text line is saved in the chosen room', async () => {
   await pressControl('button', 'Other item');
   await typeText('Item', '浴室カビ除去');

@@ -9,6 +9,7 @@ import { Card } from '@/components/card';
 import { spacing } from '@/components/theme';
 import { useConfirmation } from '@/components/use-confirmation';
 import type { BillLine } from '@/domain/bill';
+import { BILL_PRESETS } from '@/domain/bill-preset';
 import type { Room } from '@/domain/room';
 import { RecordTextInput, type RecordTextName } from '@/features/record-editor/record-text-input';
 
@@ -55,6 +56,12 @@ export function LineForm({
     };
   }
 
+  // The form never shows the part, so a line that is renamed to another item must not keep it.
+  function renameItem(claimItemName: string): void {
+    const preset = BILL_PRESETS.find(({ name }) => claimItemName.includes(t(`billEntry.preset.${name}`)));
+    onChange({ claimItemName, roomPart: preset?.roomPart ?? null });
+  }
+
   function showMemo(): void {
     setIsMemoShown(true);
     setFocusedName('memo');
@@ -76,6 +83,7 @@ export function LineForm({
     <Card background="muted" style={styles.card}>
       <RecordTextInput
         {...getInputProps('claimItemName')}
+        onChangeText={renameItem}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => amountRef.current?.focus()}
