@@ -17,7 +17,7 @@ import { createPhotosCsv, PHOTOS_CSV_FILE_NAME } from './photos-csv';
 import { readArchive } from './read-archive';
 import { findIntactFiles, verifyPhotoEntries } from './verify-photos';
 
-/** An upper bound for the local header, the central directory header and the extra fields of one entry. */
+/** An estimate for the headers of one entry and the framing of its uncompressed deflate blocks. */
 const ENTRY_OVERHEAD_BYTES = 512;
 
 export type BackupServices = ArchiveServices & Pick<Services, 'database' | 'notifyCommit' | 'photoFileMutex'>;
@@ -53,9 +53,12 @@ export function createArchive(
   return services.photoFileMutex.runExclusive(() => createArchiveUnderMutex(services, directoryUri, options));
 }
 
-/** An upper bound for an archive of the stored photo files `fileUris`. A missing file adds only its overhead. */
+/** A missing file adds only its overhead. */
 export function estimatePhotoArchiveBytes(fileStorage: FileStorage, fileUris: readonly string[]): number {
-  return estimateArchiveBytes(fileStorage, toDocumentUris(fileStorage, fileUris));
+  return toDocumentUris(fileStorage, fileUris).reduce(
+    (sum, uri) => sum + (fileStorage.getSizeBytes(uri) ?? 0) + ENTRY_OVERHEAD_BYTES,
+    0,
+  );
 }
 
 /** ASCII, because the archiver needs ASCII paths. The time keeps two backups in one directory apart. */
@@ -106,19 +109,21 @@ async function createArchiveUnderMutex(
   );
 
   const sourceUris = [manifestUri, csvUri, ...toDocumentUris(fileStorage, [...intactFileUris])];
-  const limits = checkLimits({ archiveBytes: estimateArchiveBytes(fileStorage, sourceUris) });
-  if (limits.isErr()) return err(limits.error);
-
   const fileName = createArchiveFileName('backup', new Date(manifest.createdAt));
   const archiveUri = `${directoryUri}/${fileName}`;
   await archiveFiles(archiver, sourceUris, archiveUri, options);
+
+  // A restore checks the size of the file, which can exceed the estimate.
+  const sizeBytes = fileStorage.getSizeBytes(archiveUri) ?? 0;
+  const limits = checkLimits({ archiveBytes: sizeBytes });
+  if (limits.isErr()) return err(limits.error);
   if (!(await isArchiveRestorable(services, archiveUri, intactFileUris.size, options))) {
     return err({ type: 'verificationFailed' });
   }
 
   return ok({
     fileName,
-    sizeBytes: fileStorage.getSizeBytes(archiveUri) ?? 0,
+    sizeBytes,
     createdAt: manifest.createdAt,
     residenceIds: manifest.residences.map(({ id }) => id),
     recordCount: manifest.records.length,
@@ -156,8 +161,4 @@ async function isArchiveRestorable(
 
 function toDocumentUris(fileStorage: FileStorage, fileUris: readonly string[]): string[] {
   return fileUris.map((fileUri) => fileStorage.getDocumentUri(fileUri));
-}
-
-function estimateArchiveBytes(fileStorage: FileStorage, uris: readonly string[]): number {
-  return uris.reduce((sum, uri) => sum + (fileStorage.getSizeBytes(uri) ?? 0) + ENTRY_OVERHEAD_BYTES, 0);
 }

@@ -148,6 +148,18 @@ describe('saveBackup', () => {
     expect(result._unsafeUnwrapErr()).toEqual({ type: 'limitExceeded', limit: 'archiveBytes' });
   });
 
+  test('does not deliver an archive that exceeds MAX_ARCHIVE_BYTES although its estimate did not', async () => {
+    const { device, services } = await createTenancy();
+    const { getSizeBytes } = device.fileStorage;
+    jest
+      .spyOn(device.fileStorage, 'getSizeBytes')
+      .mockImplementation((uri) => (uri.endsWith('.zip') ? MAX_ARCHIVE_BYTES + 1 : getSizeBytes(uri)));
+
+    const result = await saveBackup(services, createBackupOptions());
+
+    expect(result._unsafeUnwrapErr()).toEqual({ type: 'limitExceeded', limit: 'archiveBytes' });
+  });
+
   test('refuses a manifest that exceeds MAX_MANIFEST_BYTES in UTF-8', async () => {
     const { services, rooms } = await createTenancy();
     addRecord(services, rooms.bath, { memo: '床'.repeat(MAX_MANIFEST_BYTES / 3), photos: [] });
