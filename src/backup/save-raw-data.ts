@@ -20,7 +20,7 @@ export const MAX_PART_BYTES = 1_000_000_000;
 
 const RAW_DATA_DIRECTORIES = [SET_ASIDE_DIRECTORY, RAW_FILE_DIRECTORY, PHOTO_DIRECTORY];
 
-type RawDataServices = ArchiveServices & DatabaseFileServices & Pick<DeviceServices, 'documentPicker'>;
+export type RawDataServices = ArchiveServices & DatabaseFileServices & Pick<DeviceServices, 'documentPicker'>;
 
 type RawFile = { uri: string; sizeBytes: number };
 

@@ -13,6 +13,11 @@ export function getPreMigrationCopyUri(fileStorage: FileStorage): string {
   return fileStorage.getDocumentUri('before-migration.db');
 }
 
+/** True once a recovery has replaced the database. */
+export function hasSetAsideDatabase(fileStorage: FileStorage): boolean {
+  return fileStorage.listDirectory(fileStorage.getDocumentUri(SET_ASIDE_DIRECTORY)).length > 0;
+}
+
 /** Returns the existing files of the database, the main file last. */
 export function listDatabaseFileUris({ databaseDriver, fileStorage }: DatabaseFileServices): string[] {
   const databaseUri = databaseDriver.getFileUri();

@@ -145,6 +145,19 @@ export const scenes: Scene[] = [
   },
   { name: 'recovery-confirmation', url: '/?scenario=damagedDatabase', steps: chooseRecoveryBackup },
   {
+    name: 'save-after-recovery',
+    url: '/?scenario=damagedDatabase',
+    steps: async (page, t) => {
+      await chooseRecoveryBackup(page, t);
+      await pressButton(page, t('recovery.confirm.action'));
+      await pressButton(page, t('backup.restored.viewRecords'));
+      await page.getByRole('tab', { name: t('terms.tab.settings') }).click();
+      await pressButton(page, t('backup.save.title'));
+      await pressButton(page, t('recovery.rawData.label'));
+      await page.getByText(t('recovery.rawData.saved')).scrollIntoViewIfNeeded();
+    },
+  },
+  {
     name: 'recovery-restored',
     url: '/?scenario=damagedDatabase',
     steps: async (page, t) => {

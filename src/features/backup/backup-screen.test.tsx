@@ -128,6 +128,12 @@ describe('saving', () => {
   });
 });
 
+test('the raw data is not offered without a recovery', async () => {
+  await openBackupScreen();
+
+  expect(screen.queryByRole('button', { name: /^Save the raw data/ })).toBeNull();
+});
+
 test('after the share sheet, neither the screen nor Settings claims a backup', async () => {
   await openBackupScreen();
 

@@ -21,9 +21,11 @@ import { BackupHistory } from './backup-history';
 import { BackupOutcome } from './backup-outcome';
 import { BackupScopeCard } from './backup-scope-card';
 import { FactList } from './fact-list';
+import { SetAsideData } from './set-aside-data';
 import { TaskErrorBanner } from './task-error-banner';
 import { TaskProgressCard } from './task-progress-card';
 import { useBackupExport, type BackupExport } from './use-backup-export';
+import { RAW_DATA_PHASES } from './use-raw-data-export';
 
 const EXPORT_PHASES = ['checking', 'archiving', 'verifying', 'saving'] as const;
 
@@ -70,6 +72,7 @@ function ExportForm({
   residenceChoices,
   residenceId,
   isResidenceOverLimit,
+  rawDataExport,
   selectResidence,
 }: BackupExport): ReactElement {
   const { t } = useTranslation();
@@ -103,16 +106,18 @@ function ExportForm({
       )}
       <BackupScopeCard scope={scope} />
       <BackupHistory />
+      {rawDataExport && <SetAsideData rawDataExport={rawDataExport} isDisabled={task.isRunning} />}
       <SectionLabel label={t('backup.save.notes.title')} />
       <FactList facts={notes} />
     </>
   );
 }
 
-function ExportActions({ task, exportBackup }: BackupExport): ReactElement {
+function ExportActions({ task, rawDataExport, exportBackup }: BackupExport): ReactElement {
   const { t } = useTranslation();
+  const phases = rawDataExport?.isRunning ? RAW_DATA_PHASES : EXPORT_PHASES;
   if (task.progress !== null)
-    return <TaskProgressCard phases={EXPORT_PHASES} progress={task.progress} onCancel={task.cancelTask} />;
+    return <TaskProgressCard phases={phases} progress={task.progress} onCancel={task.cancelTask} />;
   return (
     <>
       <Button

@@ -1,6 +1,7 @@
 import { estimatePhotoArchiveBytes } from '@/backup/create-archive';
 import { checkLimits } from '@/backup/limits';
 import { readDataSet } from '@/database/data-set';
+import { hasSetAsideDatabase } from '@/database/database-files';
 import { listFileUris, listResidenceContents } from '@/domain/data-set';
 import type { Photo } from '@/domain/photo';
 import type { Residence } from '@/domain/residence';
@@ -21,6 +22,7 @@ export type BackupOverview = {
   /** Newest first. */
   residences: (BackupScope & Pick<Residence, 'id' | 'name'>)[];
   isOverLimit: boolean;
+  hasSetAsideData: boolean;
 };
 
 export function loadBackupOverview({
@@ -51,5 +53,6 @@ export function loadBackupOverview({
       archiveBytes: allResidences.sizeBytes,
       photoCount: allResidences.photoCount,
     }).isErr(),
+    hasSetAsideData: hasSetAsideDatabase(fileStorage),
   };
 }

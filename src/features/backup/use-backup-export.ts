@@ -8,6 +8,7 @@ import { useServices } from '@/services/services-context';
 
 import { loadBackupOverview, type BackupOverview, type BackupScope } from './load-backup-overview';
 import { useBackupTask, type BackupTask } from './use-backup-task';
+import { useRawDataExport, type RawDataExport } from './use-raw-data-export';
 
 type Destination = 'directory' | 'shareSheet';
 
@@ -23,6 +24,8 @@ export type BackupExport = {
   /** True when the last attempt held one residence and still exceeded a limit. */
   isResidenceOverLimit: boolean;
   outcome: ExportOutcome | null;
+  /** Null unless a recovery has set data aside. */
+  rawDataExport: RawDataExport | null;
   selectResidence(residenceId: string): void;
   exportBackup(destination: Destination): Promise<void>;
   clearOutcome(): void;
@@ -33,6 +36,7 @@ export function useBackupExport(): BackupExport {
   const services = useServices();
   const overview = useDatabaseQuery(['backupOverview'], loadBackupOverview);
   const task = useBackupTask<ExportError>(services);
+  const rawDataExport = useRawDataExport(services, task.runTask);
   const [selectedResidenceId, setSelectedResidenceId] = useState<string | null>(null);
   const [outcome, setOutcome] = useState<ExportOutcome | null>(null);
 
@@ -64,6 +68,7 @@ export function useBackupExport(): BackupExport {
     residenceId,
     isResidenceOverLimit: hasLimitError && (selectedResidenceId !== null || overview.residences.length === 1),
     outcome,
+    rawDataExport: overview.hasSetAsideData ? rawDataExport : null,
     selectResidence,
     exportBackup,
     clearOutcome: () => setOutcome(null),

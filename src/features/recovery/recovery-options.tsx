@@ -17,10 +17,10 @@ import type { OpenDatabaseError } from '@/database/open-database';
 import { TaskErrorBanner } from '@/features/backup/task-error-banner';
 import { TaskHeading } from '@/features/backup/task-heading';
 import { TaskProgressCard } from '@/features/backup/task-progress-card';
+import { RAW_DATA_PHASES } from '@/features/backup/use-raw-data-export';
 
 import type { Recovery } from './use-recovery';
 
-const RAW_DATA_PHASES = ['archiving', 'saving'] as const;
 const OPEN_PHASES = ['opening'] as const;
 
 type RecoveryOptionsProps = { recovery: Recovery; error: OpenDatabaseError; onRetry(): void };
@@ -28,7 +28,8 @@ type RecoveryOptionsProps = { recovery: Recovery; error: OpenDatabaseError; onRe
 /** The first step of the recovery screen: retry, save the raw data, or choose a backup. */
 export function RecoveryOptions({ recovery, error, onRetry }: RecoveryOptionsProps): ReactElement {
   const { t } = useTranslation();
-  const { task, rawDataFileNames, exportRawData, chooseBackup } = recovery;
+  const { task, rawDataExport, chooseBackup } = recovery;
+  const { fileNames: rawDataFileNames, exportRawData } = rawDataExport;
   // Each failed attempt produces a new error object.
   const [retriedError, setRetriedError] = useState<OpenDatabaseError | null>(null);
   const isRetrying = retriedError === error;
@@ -54,7 +55,7 @@ export function RecoveryOptions({ recovery, error, onRetry }: RecoveryOptionsPro
       </>
     ) : (
       <TaskProgressCard
-        phases={task.progress.phase === 'opening' ? OPEN_PHASES : RAW_DATA_PHASES}
+        phases={rawDataExport.isRunning ? RAW_DATA_PHASES : OPEN_PHASES}
         progress={task.progress}
         onCancel={task.cancelTask}
       />

@@ -1,10 +1,15 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { unzipSync } from 'fflate';
+
+import type { Photo } from '@/domain/photo';
+import { getPhotoFileName } from '@/domain/photo-file';
 
 import type { FakeDevice } from '../../../test/fakes/fake-device';
 import { createBackupFile } from '../../../test/helpers/backup';
+import { addRecord } from '../../../test/helpers/builders';
 import { pressControl } from '../../../test/helpers/export-screen';
-import { advanceTime, renderApp } from '../../../test/helpers/render-app';
-import { createTenancy } from '../../../test/helpers/tenancy';
+import { advanceTime, renderApp, restartApp } from '../../../test/helpers/render-app';
+import { createTenancy, getFirstPhoto } from '../../../test/helpers/tenancy';
 
 // Outside the router, the provider renders nothing until its native view reports the insets.
 jest.mock(
@@ -14,6 +19,7 @@ jest.mock(
 
 let device: FakeDevice;
 let backupFile: Uint8Array;
+let newerPhoto: Photo;
 let intactDatabaseFile: Uint8Array;
 let filePathsAtLaunch: string[];
 
@@ -24,6 +30,7 @@ beforeEach(async () => {
   const tenancy = await createTenancy();
   device = tenancy.device;
   backupFile = await createBackupFile(tenancy);
+  newerPhoto = getFirstPhoto(addRecord(tenancy.services, tenancy.rooms.bath));
   intactDatabaseFile = device.fileStorage.readFile(device.databaseDriver.getFileUri());
   device.databaseDriver.damageFile();
   filePathsAtLaunch = listDocumentPaths();
@@ -86,4 +93,17 @@ test('a confirmed backup opens on the Board', async () => {
 
   expect(await screen.findByText('Test Flat')).toBeVisible();
   expect(screen).toHavePathname('/');
+});
+
+test('after a recovery, the backup screen saves a photo that is newer than the restored backup', async () => {
+  await chooseBackup(backupFile);
+  await pressControl('button', 'Restore this backup');
+  await screen.findByRole('button', { name: 'Go to the Board' });
+  await restartApp(device, '/backup');
+
+  await pressControl('button', /^Save the raw data/);
+  await screen.findByText('Raw data saved');
+
+  const entryPaths = device.documentPicker.savedFiles.flatMap(({ bytes }) => Object.keys(unzipSync(bytes)));
+  expect(entryPaths).toContain(getPhotoFileName(newerPhoto.fileUri));
 });

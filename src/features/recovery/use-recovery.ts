@@ -3,21 +3,20 @@ import { useState } from 'react';
 import { openBackup, type OpenBackupError, type OpenedBackup } from '@/backup/open-backup';
 import { recoverFromBackup } from '@/backup/recover-from-backup';
 import type { RestoreError, RestoreSummary } from '@/backup/restore-backup';
-import { saveRawData, type RawDataError } from '@/backup/save-raw-data';
+import type { RawDataError } from '@/backup/save-raw-data';
 import { useBackupTask, type BackupTask } from '@/features/backup/use-backup-task';
 import { useOpenedBackup } from '@/features/backup/use-opened-backup';
+import { useRawDataExport, type RawDataExport } from '@/features/backup/use-raw-data-export';
 import type { DeviceServices } from '@/services/device-services';
 
 type RecoveryError = OpenBackupError | RestoreError | RawDataError;
 
 export type Recovery = {
   task: BackupTask<RecoveryError>;
-  /** The files that "Save the raw data" wrote. Empty until it succeeds. */
-  rawDataFileNames: string[];
+  rawDataExport: RawDataExport;
   /** A valid backup that awaits confirmation. */
   backup: OpenedBackup | null;
   outcome: RestoreSummary | null;
-  exportRawData(): Promise<void>;
   chooseBackup(): Promise<void>;
   discardBackup(): void;
   confirmRecovery(): Promise<void>;
@@ -25,16 +24,9 @@ export type Recovery = {
 
 export function useRecovery(services: DeviceServices): Recovery {
   const task = useBackupTask<RecoveryError>(services);
-  const [rawDataFileNames, setRawDataFileNames] = useState<string[]>([]);
+  const rawDataExport = useRawDataExport(services, task.runTask);
   const [selection, setSelection] = useOpenedBackup(services.fileStorage);
   const [outcome, setOutcome] = useState<RestoreSummary | null>(null);
-
-  async function exportRawData(): Promise<void> {
-    const fileNames = await task.runTask((options) => saveRawData(services, options));
-    if (fileNames === null) return;
-    services.haptics.playHaptic('success');
-    setRawDataFileNames(fileNames);
-  }
 
   async function chooseBackup(): Promise<void> {
     const backup = await task.runTask((options) => openBackup(services, options));
@@ -56,14 +48,5 @@ export function useRecovery(services: DeviceServices): Recovery {
   }
 
   const backup = selection?.backup ?? null;
-  return {
-    task,
-    rawDataFileNames,
-    backup,
-    outcome,
-    exportRawData,
-    chooseBackup,
-    discardBackup,
-    confirmRecovery,
-  };
+  return { task, rawDataExport, backup, outcome, chooseBackup, discardBackup, confirmRecovery };
 }

@@ -17,13 +17,17 @@ export const recoveryStrings = defineStrings({
       description: 'Copies all your photos and the records file, as they are, to a location that you choose.',
       saved: 'Raw data saved',
     },
+    setAside: {
+      title: 'Data that could not be opened',
+      description: 'Copies every photo on this phone, also those taken after the backup that you restored.',
+    },
     restoreDescription: 'Starts again from a backup that you saved earlier.',
     keepInstalled: 'Do not delete the app: that would also delete your photos.',
     details: 'Details: {{details}}',
     confirm: {
       title: 'Only the records in this backup will be shown',
       message:
-        'The data that could not be opened is set aside on this phone, not deleted. If you took photos after this backup, go back and save the raw data first.',
+        'The data that could not be opened is set aside on this phone, not deleted. To get the photos that you took after this backup, save the raw data: go back now, or open “Save a backup” in Settings later.',
       action: 'Restore this backup',
     },
   },
@@ -43,13 +47,17 @@ export const recoveryStrings = defineStrings({
       description: '写真と記録を選んだ場所にコピーします。',
       saved: 'データを保存しました',
     },
+    setAside: {
+      title: '開けなかったデータ',
+      description: '復元したバックアップより後に撮った写真も含めて、端末内の写真をすべてコピーします。',
+    },
     restoreDescription: '保存した時点の記録から再開します。',
     keepInstalled: '写真が消えるため、アプリは削除しないでください。',
     details: '詳細：{{details}}',
     confirm: {
       title: 'この内容だけが表示されます',
       message:
-        '開けなかったデータは削除せず、端末内に別に残します。このバックアップより後に撮った写真がある場合は、先に戻って「データをそのまま保存」を行ってください。',
+        '開けなかったデータは削除せず、端末内に別に残します。このバックアップより後に撮った写真は「データをそのまま保存」で取り出せます。復元後は、設定の「バックアップを保存」から行えます。',
       action: 'このバックアップを復元',
     },
   },
