@@ -27,13 +27,14 @@ test('createArchive stores the files uncompressed, by their decoded paths', asyn
   });
 });
 
-test('createArchive forwards the progress events', async () => {
+test('createArchive reports progress per file, although Android reports 1 after each', async () => {
   jest.mocked(zip).mockImplementation(async (_source, filePath) => {
-    mockProgressListeners.forEach((listener) => listener({ progress: 0.5, filePath }));
+    for (const progress of [0, 1, 1, 1])
+      mockProgressListeners.forEach((listener) => listener({ progress, filePath }));
     return filePath;
   });
-  await expoArchiver.createArchive(['file:///a.jpg'], 'file:///out.zip', options);
-  expect(options.onProgress.mock.calls).toEqual([[0.5]]);
+  await expoArchiver.createArchive(['file:///a.jpg', 'file:///b.jpg'], 'file:///out.zip', options);
+  expect(options.onProgress.mock.calls.flat()).toEqual([0, 0.5, 1, 1]);
 });
 
 test('createArchive unsubscribes after a failure', async () => {

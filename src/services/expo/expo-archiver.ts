@@ -3,10 +3,17 @@ import { listContents, NO_COMPRESSION, subscribe, unzip, zip } from 'react-nativ
 import type { Archiver, ArchiveTaskOptions } from '../archiver';
 
 export const expoArchiver: Archiver = {
-  createArchive: (fileUris, targetUri, { onProgress, signal }) =>
-    runWithProgress(onProgress, () =>
+  createArchive(fileUris, targetUri, { onProgress, signal }) {
+    // Android reports 1 from the first file on. Both systems send one event at the start and one after each file.
+    let archivedFileCount = 0;
+    function reportProgress(): void {
+      onProgress(Math.min(1, archivedFileCount / fileUris.length));
+      archivedFileCount += 1;
+    }
+    return runWithProgress(reportProgress, () =>
       zip(fileUris.map(toFilePath), toFilePath(targetUri), { compressionLevel: NO_COMPRESSION, signal }),
-    ),
+    );
+  },
 
   async listEntries(archiveUri) {
     const entries = await listContents(toFilePath(archiveUri));
