@@ -141,7 +141,8 @@ export function CameraFrame({ shutter, ...props }: CameraFrameProps): ReactEleme
           </View>
         </>
       )}
-      {isSheetOpen && lastShot && (
+      {/* The sheet waits for a running capture, so that Undo never removes the shot before it. */}
+      {isSheetOpen && !shutter.isCapturing && lastShot && (
         <LastShotSheet
           shot={lastShot}
           onUndo={() => undoShot(lastShot)}
