@@ -68,9 +68,11 @@ test('a side can be changed to any photo of the room', async () => {
 test('a screen reader adjusts the divider', async () => {
   await openComparison();
 
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
 
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ now: 60 });
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ now: 60 });
 });
 
 test('Side by side shows both photos with no divider', async () => {
@@ -79,7 +81,7 @@ test('Side by side shows both photos with no divider', async () => {
   fireEvent.press(screen.getByRole('radio', { name: 'Side by side' }));
 
   expect(screen.getAllByRole('img')).toHaveLength(2);
-  expect(screen.queryByRole('slider')).toBeNull();
+  expect(screen.queryByRole('adjustable')).toBeNull();
 });
 
 test('the only photo of a room explains that two are needed', async () => {

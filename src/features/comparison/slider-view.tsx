@@ -66,7 +66,8 @@ function DividerHandle({
       <GestureDetector gesture={createDividerDrag(divider, viewportWidth).minDistance(0)}>
         <View
           accessible
-          role="slider"
+          // iOS maps `role="slider"` to no trait, so VoiceOver could not adjust it.
+          accessibilityRole="adjustable"
           aria-label={t('comparison.divider')}
           aria-valuemin={0}
           aria-valuemax={100}
