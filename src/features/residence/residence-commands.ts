@@ -1,6 +1,5 @@
 import type { Result } from 'neverthrow';
 
-import { deletePendingCaptures, listPendingCaptures } from '@/database/pending-captures';
 import { deleteResidence, insertResidence, updateResidence } from '@/database/residences';
 import { insertRoom } from '@/database/rooms';
 import { setSetting } from '@/database/settings';
@@ -62,11 +61,5 @@ export function deleteResidenceWithPhotos(
   services: PhotoServices,
   residenceId: string,
 ): Result<void, DatabaseError> {
-  return commitPhotoRemoval(services, (transaction) => {
-    const pendingCaptures = listPendingCaptures(transaction).filter(
-      ({ destination }) => destination.type !== 'draft' && destination.location.residenceId === residenceId,
-    );
-    deletePendingCaptures(transaction, pendingCaptures);
-    deleteResidence(transaction, residenceId);
-  });
+  return commitPhotoRemoval(services, (transaction) => deleteResidence(transaction, residenceId));
 }
