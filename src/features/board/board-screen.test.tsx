@@ -8,13 +8,23 @@ import { addLink, addRecord, addResidence } from '../../../test/helpers/builders
 import { pressButton } from '../../../test/helpers/press-button';
 import { renderApp, restartApp } from '../../../test/helpers/render-app';
 import { createResidenceFixture, type ResidenceFixture } from '../../../test/helpers/residence-fixture';
+import { getPhotoOnlyDestination, importShot } from '../../../test/helpers/shots';
 
 const REPORT_HINT = /send the PDF report to your landlord/;
+const FAILED_SHOT_NOTICE = /^1 photo could not be/;
 const BACKUP_REMINDER = /Keep a copy\?/;
 
 async function createCompleteMoveIn(): Promise<ResidenceFixture> {
   const fixture = await createResidenceFixture();
   Object.values(fixture.rooms).forEach((room) => addRecord(fixture.services, room));
+  return fixture;
+}
+
+/** A complete move-in, with a bathroom shot that cannot be decoded. */
+async function createFailedShot(): Promise<ResidenceFixture> {
+  const fixture = await createCompleteMoveIn();
+  fixture.device.imageProcessor.shouldFailDecoding = true;
+  await importShot(fixture, getPhotoOnlyDestination(fixture.rooms.bath));
   return fixture;
 }
 
@@ -122,7 +132,7 @@ test.each([REPORT_HINT, 'Dismiss the tip about the report'])(
   },
 );
 
-test('a draft takes the position of the backup reminder', async () => {
+test('a draft replaces the backup reminder', async () => {
   const { device, services, residence, rooms } = await createCompleteMoveIn();
   const key = getImportDraftKey(residence.id);
   upsertDraft(services.database, {
@@ -136,6 +146,24 @@ test('a draft takes the position of the backup reminder', async () => {
 
   expect(screen.getByRole('button', { name: /^Continue .*1 photo/ })).toBeOnTheScreen();
   expect(screen.queryByText(BACKUP_REMINDER)).not.toBeOnTheScreen();
+});
+
+test('a shot that failed to import replaces the backup reminder', async () => {
+  await renderApp(await createFailedShot());
+
+  expect(await screen.findByText(FAILED_SHOT_NOTICE)).toBeOnTheScreen();
+  expect(screen.queryByText(BACKUP_REMINDER)).not.toBeOnTheScreen();
+});
+
+test('a successful retry removes the notice of a failed shot', async () => {
+  const { device } = await renderApp(await createFailedShot());
+  await screen.findByText(FAILED_SHOT_NOTICE);
+  device.imageProcessor.shouldFailDecoding = false;
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText(BACKUP_REMINDER)).toBeOnTheScreen();
+  expect(screen.queryByText(FAILED_SHOT_NOTICE)).not.toBeOnTheScreen();
 });
 
 test('with no rooms, the Board adds the first one', async () => {
