@@ -1,4 +1,4 @@
-import { desc, eq, inArray, max, type SQL } from 'drizzle-orm';
+import { count, desc, eq, inArray, max, type SQL } from 'drizzle-orm';
 
 import type { DraftPhoto, PhotoContent, PhotoMarker } from '@/domain/photo';
 import type { Database } from '@/services/database-driver';
@@ -47,6 +47,11 @@ export function listDraftPhotos(database: Database, draftKey: string): DraftPhot
     .where(eq(draftPhotos.draftKey, draftKey))
     .orderBy(draftPhotos.sortOrder)
     .all();
+}
+
+/** Counts the photos of every draft. */
+export function countAllDraftPhotos(database: Database): number {
+  return database.select({ rowCount: count() }).from(draftPhotos).get()?.rowCount ?? 0;
 }
 
 /** Adds the photo after the draft's existing photos. The draft must be stored first. */

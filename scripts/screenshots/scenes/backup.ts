@@ -6,6 +6,8 @@ import type { Page } from 'playwright-core';
 
 import type { Scene } from '../scene';
 
+const DEMO_PHOTO_PATH = 'dev/public/demo-photos/balcony.jpg';
+
 const backupFile = readFileSync('test/reliability/fixtures/backup-v1.zip');
 
 const entriesWithoutLastPhoto = Object.entries(unzipSync(backupFile)).slice(0, -1);
@@ -45,6 +47,22 @@ export const scenes: Scene[] = [
     steps: (page, t) => page.getByText(t('backup.reminder.message')).scrollIntoViewIfNeeded(),
   },
   { name: 'save-typical', url: '/backup?scenario=demo' },
+  {
+    name: 'save-with-draft',
+    url: '/?scenario=demo&selectedTimePoint=postBilling',
+    steps: async (page, t) => {
+      await pressButton(page, t('billEntry.title'));
+      const fileChooser = page.waitForEvent('filechooser');
+      await pressButton(page, t('common.choosePhotos'));
+      await (await fileChooser).setFiles(DEMO_PHOTO_PATH);
+      await page.getByRole('button', { name: t('drafts.photos.remove', { number: 1 }) }).waitFor();
+      await pressButton(page, t('common.close'));
+      await pressButton(page, t('drafts.leave.keep'));
+      await page.getByRole('tab', { name: t('terms.tab.settings') }).click();
+      await pressButton(page, t('backup.save.title'));
+      await page.getByText(t('backup.save.unsavedPhotos.message')).waitFor();
+    },
+  },
   { name: 'save-empty', url: '/backup?scenario=fresh' },
   {
     name: 'save-in-progress',

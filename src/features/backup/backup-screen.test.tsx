@@ -2,9 +2,12 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { MAX_ARCHIVE_BYTES } from '@/backup/limits';
 import { parseManifest } from '@/backup/manifest';
+import { getBillDraftKey } from '@/domain/draft-key';
+import { storeDraft } from '@/features/drafts/draft-storage';
 
 import { createBackupFile, listCacheFiles, readEntryText } from '../../../test/helpers/backup';
 import { addRecord, addResidence } from '../../../test/helpers/builders';
+import { addDraftPhotos } from '../../../test/helpers/draft-photos';
 import { pressControl } from '../../../test/helpers/export-screen';
 import { advanceTime, renderApp, restartApp } from '../../../test/helpers/render-app';
 import { createTenancy, type Tenancy } from '../../../test/helpers/tenancy';
@@ -126,6 +129,17 @@ describe('saving', () => {
     );
     expect(manifests).toMatchObject([{ residences: [{ name: 'Second Flat' }] }]);
   });
+});
+
+test('photos in a draft are named as not included', async () => {
+  const residenceId = tenancy.residence.id;
+  const key = getBillDraftKey(residenceId);
+  storeDraft(tenancy.services, { key, residenceId }, {});
+  await addDraftPhotos(tenancy, key, 2);
+
+  await openBackupScreen();
+
+  expect(screen.getByText('2 unsaved photos will not be included')).toBeVisible();
 });
 
 test('the raw data is not offered without a recovery', async () => {

@@ -1,3 +1,4 @@
+import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import FolderDown from 'lucide-react-native/icons/folder-down';
 import Laptop from 'lucide-react-native/icons/laptop';
 import Layers from 'lucide-react-native/icons/layers';
@@ -69,6 +70,7 @@ export function BackupScreen(): ReactElement {
 function ExportForm({
   task,
   scope,
+  unsavedPhotoCount,
   residenceChoices,
   residenceId,
   isResidenceOverLimit,
@@ -105,6 +107,13 @@ function ExportForm({
         <OptionList options={residenceOptions} value={residenceId} onSelect={selectResidence} />
       )}
       <BackupScopeCard scope={scope} />
+      {unsavedPhotoCount > 0 && (
+        <Banner
+          icon={FilePenLine}
+          title={t('backup.save.unsavedPhotos.title', { count: unsavedPhotoCount })}
+          message={t('backup.save.unsavedPhotos.message')}
+        />
+      )}
       <BackupHistory />
       {rawDataExport && <SetAsideData rawDataExport={rawDataExport} isDisabled={task.isRunning} />}
       <SectionLabel label={t('backup.save.notes.title')} />

@@ -2,6 +2,8 @@ import { estimatePhotoArchiveBytes } from '@/backup/create-archive';
 import { checkLimits } from '@/backup/limits';
 import { readDataSet } from '@/database/data-set';
 import { hasSetAsideDatabase } from '@/database/database-files';
+import { countAllDraftPhotos } from '@/database/drafts';
+import { listPendingCaptures } from '@/database/pending-captures';
 import { listFileUris, listResidenceContents } from '@/domain/data-set';
 import type { Photo } from '@/domain/photo';
 import type { Residence } from '@/domain/residence';
@@ -22,6 +24,8 @@ export type BackupOverview = {
   /** Newest first. */
   residences: (BackupScope & Pick<Residence, 'id' | 'name'>)[];
   isOverLimit: boolean;
+  /** Draft photos and unprocessed shots, which no backup holds. */
+  unsavedPhotoCount: number;
   hasSetAsideData: boolean;
 };
 
@@ -53,6 +57,7 @@ export function loadBackupOverview({
       archiveBytes: allResidences.sizeBytes,
       photoCount: allResidences.photoCount,
     }).isErr(),
+    unsavedPhotoCount: countAllDraftPhotos(database) + listPendingCaptures(database).length,
     hasSetAsideData: hasSetAsideDatabase(fileStorage),
   };
 }

@@ -17,6 +17,7 @@ export type ExportOutcome = { destination: Destination; summary: BackupSummary }
 export type BackupExport = {
   task: BackupTask<ExportError>;
   scope: BackupScope;
+  unsavedPhotoCount: number;
   /** Empty unless the data is too large for one backup. */
   residenceChoices: BackupOverview['residences'];
   /** Null means every residence. */
@@ -64,6 +65,7 @@ export function useBackupExport(): BackupExport {
   return {
     task,
     scope: residence ?? overview.allResidences,
+    unsavedPhotoCount: overview.unsavedPhotoCount,
     residenceChoices,
     residenceId,
     isResidenceOverLimit: hasLimitError && (selectedResidenceId !== null || overview.residences.length === 1),

@@ -38,6 +38,11 @@ export const backupStrings = defineStrings({
           'Everything together is too large for one file. You can restore the files one after another.',
         splitResidence: 'Move some records to a new residence, then save each residence separately.',
       },
+      unsavedPhotos: {
+        title_one: '{{count}} unsaved photo will not be included',
+        title_other: '{{count}} unsaved photos will not be included',
+        message: 'First finish the drafts and photos that are waiting on the Board.',
+      },
       notes: {
         title: 'Good to know',
         location: {
@@ -211,6 +216,10 @@ export const backupStrings = defineStrings({
         title: '住まいごとに保存してください',
         chooseResidence: '1つのファイルには収まりません。分けて保存したファイルは、順に復元できます。',
         splitResidence: '記録の一部を新しい住まいに移すと、分けて保存できます。',
+      },
+      unsavedPhotos: {
+        title_other: '未保存の写真{{count}}枚は含まれません',
+        message: '先に、ホームに残っている下書きや写真を保存してください。',
       },
       notes: {
         title: 'バックアップについて',
