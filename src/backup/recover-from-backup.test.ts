@@ -1,6 +1,7 @@
 import { unzipSync } from 'fflate';
 
 import { SET_ASIDE_DIRECTORY } from '@/database/database-files';
+import { openDatabase } from '@/database/open-database';
 import { getPhotoFileName } from '@/domain/photo-file';
 import { isPhotoFileIntact } from '@/photos/photo-files';
 
@@ -75,6 +76,29 @@ describe('recoverFromBackup', () => {
     await runRecovery(createCancellingOptions('checking'));
 
     expect(fileStorage.readFile(databaseDriver.getFileUri())).toEqual(damagedContent);
+  });
+});
+
+describe.each<[string, (uri: string) => void]>([
+  ['missing', (uri) => tenancy.device.fileStorage.deleteFile(uri)],
+  ['empty', (uri) => tenancy.device.fileStorage.writeFile(uri, new Uint8Array())],
+])('a database file that is %s beside stored photos', (_description, loseFile) => {
+  let openResult: Awaited<ReturnType<typeof openDatabase>>;
+
+  beforeEach(async () => {
+    tenancy.device.restart();
+    loseFile(tenancy.device.databaseDriver.getFileUri());
+    openResult = await openDatabase(tenancy.device.getServices());
+  });
+
+  test('counts as damaged', () => {
+    expect(openResult).toMatchObject({ error: { type: 'databaseDamaged' } });
+  });
+
+  test('can be replaced from a backup', async () => {
+    await runRecovery();
+
+    expect(readStoredState(await createTestServices(tenancy.device)).records).toHaveLength(3);
   });
 });
 

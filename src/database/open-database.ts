@@ -3,9 +3,10 @@ import type { ExpoSQLiteDatabase } from 'drizzle-orm/expo-sqlite';
 import { migrate } from 'drizzle-orm/expo-sqlite/migrator';
 import { err, ok, Result } from 'neverthrow';
 
+import { PHOTO_DIRECTORY } from '@/domain/photo-file';
 import type { Database, DatabaseConnection } from '@/services/database-driver';
 
-import { getPreMigrationCopyUri, type DatabaseFileServices } from './database-files';
+import { getPreMigrationCopyUri, hasSetAsideDatabase, type DatabaseFileServices } from './database-files';
 import appMigrations from './migrations/migrations';
 
 export type Migrations = Parameters<typeof migrate>[1];
@@ -27,6 +28,7 @@ export async function openDatabase(
     connection = services.databaseDriver.open();
     assertIntegrity(connection.database);
     const appliedCount = countAppliedMigrations(connection.database);
+    if (appliedCount === 0) assertNoEarlierData(services);
     const knownCount = migrations.journal.entries.length;
 
     errorType = 'databaseNewer';
@@ -47,6 +49,13 @@ export async function openDatabase(
 function assertIntegrity(database: Database): void {
   const message = database.values<[string]>(sql`PRAGMA quick_check(1)`)[0]?.[0];
   if (message !== 'ok') throw new Error(`PRAGMA quick_check returned: ${message}`);
+}
+
+/** SQLite opens a missing or zero-length file as a new database, which would look like a first launch. */
+function assertNoEarlierData({ fileStorage }: DatabaseFileServices): void {
+  const photoFileCount = fileStorage.listDirectory(fileStorage.getDocumentUri(PHOTO_DIRECTORY)).length;
+  if (photoFileCount > 0 && !hasSetAsideDatabase(fileStorage))
+    throw new Error(`The database is empty, but ${PHOTO_DIRECTORY} has ${photoFileCount} files`);
 }
 
 function countAppliedMigrations(database: Database): number {
