@@ -64,7 +64,8 @@ export function Viewfinder({
               key={session.viewKey}
               ref={cameraRef}
               style={StyleSheet.absoluteFill}
-              isTorchOn={isTorchOn}
+              // iOS lights the torch only of a session that is already running.
+              isTorchOn={isTorchOn && status === 'ready'}
               zoom={zoom}
               onReady={session.onReady}
               onError={session.onError}
