@@ -42,7 +42,8 @@ export function OpacitySlider({ percent, onChange }: OpacitySliderProps): ReactE
       <GestureDetector gesture={dragGesture}>
         <View
           accessible
-          role="slider"
+          // `role="slider"` gives no adjustable trait on iOS, so VoiceOver could not change the value.
+          accessibilityRole="adjustable"
           aria-label={t('capture.opacity.label')}
           aria-valuemin={0}
           aria-valuemax={100}
