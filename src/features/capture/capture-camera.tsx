@@ -95,7 +95,8 @@ function getContinuousAction(t: TFunction, flow: CaptureFlow): CameraAction | un
     return {
       label: t('capture.retake'),
       accessibilityLabel: t('capture.backToRetake'),
-      onPress: () => flow.setIsShootingNewDamage(false),
+      isDisabled: flow.shutter.isCapturing,
+      onPress: flow.endNewDamage,
     };
   }
   const { nextStep } = flow;

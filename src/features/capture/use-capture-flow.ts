@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { useFeedback } from '@/components/use-feedback';
 import { updatePhoto } from '@/database/photos';
@@ -43,7 +43,8 @@ export type CaptureFlow = {
   undoShot(shot: Shot): boolean;
   skipReference(reference: Reference): void;
   changeLabel(changes: Partial<Omit<ShotLabel, 'photoOnlyPart'>>): void;
-  setIsShootingNewDamage(isShootingNewDamage: boolean): void;
+  startNewDamage(): void;
+  endNewDamage(): void;
   /** Null finishes the run. */
   goToStep(step: CaptureStep | null): void;
   finish(): void;
@@ -63,6 +64,8 @@ export function useCaptureFlow(
   const [label, setLabel] = useState(INITIAL_SHOT_LABEL);
   const [isShootingNewDamage, setIsShootingNewDamage] = useState(false);
   const [isFinished, setIsFinished] = useState(false);
+  // Cleared when the user chooses a room or new damage during the capture, because that choice must stand.
+  const shouldAdvanceAfterRetake = useRef(false);
 
   const roomPlan = plan.rooms.find((room) => getRoomId(room) === step.roomId) ?? firstRoomPlan;
   const roomId = getRoomId(roomPlan);
@@ -72,6 +75,7 @@ export function useCaptureFlow(
   const nextStep = findNextStep(plan.rooms, step);
 
   function goToStep(targetStep: CaptureStep | null): void {
+    shouldAdvanceAfterRetake.current = false;
     setStep(targetStep ?? getContinuousStep(roomId));
     setIsFinished(targetStep === null);
     setLabel(INITIAL_SHOT_LABEL);
@@ -79,13 +83,27 @@ export function useCaptureFlow(
   }
 
   async function takeRetake(camera: CameraHandle, { photoId, roomPart }: Reference): Promise<void> {
+    shouldAdvanceAfterRetake.current = true;
     const isTaken = await shutter.takeShot(camera, {
       type: 'retake',
       location,
       roomPart,
       referencePhotoId: photoId,
     });
-    if (isTaken) goToStep(nextStep);
+    if (isTaken && shouldAdvanceAfterRetake.current) goToStep(nextStep);
+  }
+
+  function startNewDamage(): void {
+    shouldAdvanceAfterRetake.current = false;
+    setIsShootingNewDamage(true);
+  }
+
+  function endNewDamage(): void {
+    const isStepRetaken = shutter.shots.some(
+      ({ destination }) =>
+        destination.type === 'retake' && destination.referencePhotoId === step.referencePhotoId,
+    );
+    goToStep(isStepRetaken ? nextStep : step);
   }
 
   async function takeLabelledShot(camera: CameraHandle): Promise<void> {
@@ -135,7 +153,8 @@ export function useCaptureFlow(
     undoShot,
     skipReference,
     changeLabel: (changes) => setLabel({ ...label, closeUpRecordId: null, ...changes }),
-    setIsShootingNewDamage,
+    startNewDamage,
+    endNewDamage,
     goToStep,
     finish: () => setIsFinished(true),
     resume: () => setIsFinished(false),

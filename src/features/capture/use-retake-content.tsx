@@ -35,13 +35,7 @@ export function useRetakeContent(flow: CaptureFlow): CameraContent | null {
   return {
     renderOverlay: (size) =>
       !isFileMissing && <ReferenceOverlay photo={photo} frameSize={size} opacityPercent={opacityPercent} />,
-    top: (
-      <ReferenceCaption
-        photo={photo}
-        record={record}
-        onShootNewDamage={() => flow.setIsShootingNewDamage(true)}
-      />
-    ),
+    top: <ReferenceCaption photo={photo} record={record} onShootNewDamage={flow.startNewDamage} />,
     hint: <RetakeHint flow={flow} details={details} />,
     notice: isFileMissing && (
       <Banner
