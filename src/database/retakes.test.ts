@@ -1,11 +1,12 @@
+import type { TimePoint } from '@/domain/time-point';
+
 import { addLink, addRecord, addResidence } from '../../test/helpers/builders';
 import { createTestServices } from '../../test/helpers/test-services';
 import { getRetakeProgress } from './retakes';
 
-test('getRetakeProgress is all zero with no move-in photo in a room', async () => {
+test('getRetakeProgress is all zero with no move-in photo', async () => {
   const { services } = await createTestServices();
   const { residence, rooms } = addResidence(services);
-  addRecord(services, residence);
   addRecord(services, rooms.living, { timePoint: 'preMoveOut' });
 
   expect(getRetakeProgress(services.database, residence.id)).toEqual({
@@ -44,3 +45,31 @@ test('getRetakeProgress counts a retaken photo as neither remaining nor skipped'
     totalCount: 2,
   });
 });
+
+test('getRetakeProgress counts Whole home after the rooms', async () => {
+  const { services } = await createTestServices();
+  const { residence, rooms } = addResidence(services);
+  addRecord(services, residence);
+  addRecord(services, rooms.balcony);
+
+  expect(getRetakeProgress(services.database, residence.id)).toMatchObject({
+    remainingCount: 2,
+    nextRoomId: rooms.balcony.id,
+  });
+});
+
+test.each([
+  { timePoint: 'preMoveOut', photos: [{}], expectedRemainingCount: 0 },
+  { timePoint: 'preMoveOut', photos: [], expectedRemainingCount: 2 },
+  { timePoint: 'postBilling', photos: [{}], expectedRemainingCount: 2 },
+] satisfies { timePoint: TimePoint; photos: object[]; expectedRemainingCount: number }[])(
+  'a manual link from a $timePoint record with $photos.length photos leaves $expectedRemainingCount of 2',
+  async ({ expectedRemainingCount, ...fields }) => {
+    const { services } = await createTestServices();
+    const { residence, rooms } = addResidence(services);
+    const moveIn = addRecord(services, rooms.bath, { photos: [{}, {}] });
+    addLink(services, addRecord(services, rooms.bath, fields), moveIn);
+
+    expect(getRetakeProgress(services.database, residence.id).remainingCount).toBe(expectedRemainingCount);
+  },
+);

@@ -1,11 +1,11 @@
-import { and, count, eq, exists, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, exists, isNull, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import type { Reference, RetakeStatus } from '@/domain/capture-plan';
 import type { Database } from '@/services/database-driver';
 
 import { matchRecordFilter } from './records';
-import { photos, records, rooms } from './schema';
+import { photos, recordLinks, records, rooms } from './schema';
 
 export type RetakeProgress = {
   /** Move-in photos that are neither retaken nor skipped. */
@@ -13,31 +13,29 @@ export type RetakeProgress = {
   /** Move-in photos that were skipped and not retaken since. */
   skippedCount: number;
   totalCount: number;
-  /** The first room with a remaining photo. */
+  /** The first room with a remaining photo. Null when there is none, or when only Whole home has one. */
   nextRoomId: string | null;
 };
 
 const retakes = alias(photos, 'retakes');
+const linkedRecords = alias(records, 'linked_records');
 
-/** Counts the move-in photos of the residence's rooms, in one statement. Whole home is not a room. */
+/** Counts the residence's move-in photos, in one statement. */
 export function getRetakeProgress(database: Database, residenceId: string): RetakeProgress {
-  const isRetaken = matchRetakenPhoto(database);
+  const status = getRetakeStatusSql(database);
   const roomCounts = database
     .select({
-      roomId: rooms.id,
+      roomId: records.roomId,
       totalCount: count(),
-      remainingCount: sql<number>`count(*) filter (where not ${photos.isRetakeSkipped} and not ${isRetaken})`,
-      skippedCount: sql<number>`count(*) filter (where ${photos.isRetakeSkipped} and not ${isRetaken})`,
+      remainingCount: sql<number>`count(*) filter (where ${status} = 'remaining')`,
+      skippedCount: sql<number>`count(*) filter (where ${status} = 'skipped')`,
     })
-    .from(rooms)
-    .innerJoin(
-      records,
-      and(matchRecordFilter({ residenceId, timePoint: 'moveIn' }), eq(records.roomId, rooms.id)),
-    )
+    .from(records)
     .innerJoin(photos, eq(photos.recordId, records.id))
-    .where(eq(rooms.residenceId, residenceId))
-    .groupBy(rooms.sortOrder, rooms.id)
-    .orderBy(rooms.sortOrder, rooms.id)
+    .leftJoin(rooms, eq(rooms.id, records.roomId))
+    .where(matchRecordFilter({ residenceId, timePoint: 'moveIn' }))
+    .groupBy(records.roomId)
+    .orderBy(isNull(records.roomId), rooms.sortOrder, rooms.id)
     .all();
 
   const sumColumn = (column: 'totalCount' | 'remainingCount' | 'skippedCount'): number =>
@@ -61,10 +59,7 @@ export function listReferences(
       recordId: records.id,
       roomId: records.roomId,
       roomPart: records.roomPart,
-      status: sql<RetakeStatus>`case
-        when ${matchRetakenPhoto(database)} then 'retaken'
-        when ${photos.isRetakeSkipped} then 'skipped'
-        else 'remaining' end`,
+      status: getRetakeStatusSql(database),
     })
     .from(records)
     .innerJoin(photos, eq(photos.recordId, records.id))
@@ -73,11 +68,22 @@ export function listReferences(
     .all();
 }
 
-function matchRetakenPhoto(database: Database): SQL {
-  return exists(
-    database
-      .select({ isFound: sql`1` })
-      .from(retakes)
-      .where(eq(retakes.referencePhotoId, photos.id)),
-  );
+function getRetakeStatusSql(database: Database): SQL<RetakeStatus> {
+  const pairedPhotos = database
+    .select({ id: retakes.id })
+    .from(retakes)
+    .where(eq(retakes.referencePhotoId, photos.id));
+  // A link made in the editor pairs no photos, so that record stands for the whole move-in record.
+  const manuallyLinkedRecords = database
+    .select({ id: linkedRecords.id })
+    .from(recordLinks)
+    .innerJoin(linkedRecords, eq(linkedRecords.id, recordLinks.recordId))
+    .innerJoin(retakes, eq(retakes.recordId, linkedRecords.id))
+    .where(and(eq(recordLinks.earlierRecordId, photos.recordId), eq(linkedRecords.timePoint, 'preMoveOut')))
+    .groupBy(recordLinks.recordId)
+    .having(eq(count(retakes.referencePhotoId), 0));
+  return sql`case
+    when ${exists(pairedPhotos)} or ${exists(manuallyLinkedRecords)} then 'retaken'
+    when ${photos.isRetakeSkipped} then 'skipped'
+    else 'remaining' end`;
 }

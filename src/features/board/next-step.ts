@@ -18,6 +18,8 @@ export function getCaptureAction(t: TFunction, board: Board, isNarrow: boolean):
   const retakeRoom = rooms.find(({ id }) => id === retakeProgress?.nextRoomId);
   const room = retakeRoom ?? unrecordedRooms[0];
   if (room === undefined) {
+    const hasWholeHomeRetakes = retakeProgress !== null && retakeProgress.remainingCount > 0;
+    if (hasWholeHomeRetakes) return { label: t('board.action.continue'), room };
     const hasSkippedPhotos = retakeProgress !== null && retakeProgress.skippedCount > 0;
     return { label: t(hasSkippedPhotos ? 'board.action.retakeSkipped' : 'board.action.addPhotos'), room };
   }

@@ -24,7 +24,12 @@ export function loadResidencePlan(services: CaptureServices, timePoint: TimePoin
   const residence = getActiveResidence(services.database);
   if (residence === null) return null;
   const rooms = listRooms(services.database, residence.id);
-  return loadPlan(services, { residence, timePoint, retakeRecordId: null }, rooms);
+  const plan = loadPlan(services, { residence, timePoint, retakeRecordId: null }, [...rooms, null]);
+  // Whole home is not a room, so the run includes it only for its move-in photos.
+  return {
+    ...plan,
+    rooms: plan.rooms.filter(({ room, references }) => room !== null || references.length > 0),
+  };
 }
 
 /** Returns the plan of a single retake, or null when `retakeRecordId` is not a move-in record. */

@@ -59,6 +59,17 @@ test('a room with no move-in photo falls back to continuous capture', async () =
   expect(screen.getByRole('button', { name: 'Next room: Bathroom' })).toBeVisible();
 });
 
+test('the run includes the move-in photos of Whole home', async () => {
+  const keys = addRecord(context.services, home.residence);
+  await openRetake();
+
+  await pressControl('button', /^Change room/);
+  await pressControl('radio', /^Whole home/);
+  await pressShutter();
+
+  expect(listReferenceIds()).toEqual([[keys.photos[0]?.id]]);
+});
+
 test('a landscape reference is rotated', async () => {
   await openRetake();
 
@@ -70,7 +81,9 @@ test('a landscape reference is rotated', async () => {
 test('a screen reader adjusts the opacity of the overlay', async () => {
   await openRetake();
 
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
 
   expect(await findOverlay()).toHaveStyle({ opacity: 0.55 });
 });
@@ -117,6 +130,33 @@ test('new damage makes an unlinked record and leaves the retake where it was', a
   expect(listRetakeRecords()).toMatchObject([{ symptom: 'dirt', roomId: home.rooms.entrance.id }]);
   expect(listLinksOfResidence(context.services.database, home.residence.id)).toEqual([]);
   expect(screen.getByText('Before move-out · retake 1/2')).toBeVisible();
+});
+
+describe('during a slow capture', () => {
+  const SLOW_CAPTURE_MS = 2000;
+
+  beforeEach(async () => {
+    context.device.camera.mode = 'slow';
+    await openRetake();
+    await pressShutter();
+  });
+
+  test('a room that the user chooses stays selected', async () => {
+    await pressControl('button', /^Change room/);
+    await pressControl('radio', /^Balcony/);
+    await advanceTime(SLOW_CAPTURE_MS);
+
+    expect(screen.getByRole('button', { name: /^Change room: Balcony/ })).toBeVisible();
+  });
+
+  test('"New damage" stays selected, and then returns to the next reference', async () => {
+    await pressControl('button', 'New damage');
+    await advanceTime(SLOW_CAPTURE_MS);
+
+    await pressControl('button', 'Back to Retake');
+
+    expect(screen.getByText('Before move-out · retake 2/2')).toBeVisible();
+  });
 });
 
 test('a missing reference photo is reported and can still be retaken', async () => {
