@@ -102,7 +102,8 @@ async function processCapture(
 ): Promise<Result<unknown, PhotoImportError>> {
   const { captureQueue, database, fileStorage, system } = services;
   const cacheUri = captureQueue.unmovedFileUris.get(capture.id);
-  if (cacheUri !== undefined) {
+  // The system can empty the cache directory, and a move that can never succeed would block the queue.
+  if (cacheUri !== undefined && fileStorage.exists(cacheUri)) {
     const moved = await storeRawFile(services, capture, cacheUri);
     if (moved.isErr()) return moved;
   }

@@ -2,8 +2,11 @@ import { Result } from 'neverthrow';
 
 import type { FileStorage } from '@/services/file-storage';
 
-/** The cache directories of expo-image-picker, expo-camera, expo-image-manipulator and expo-print, on both systems. */
-const TEMPORARY_DIRECTORY_NAMES = ['ImagePicker', 'Camera', 'ImageManipulator', 'Print'];
+/**
+ * The cache directories of expo-image-picker, expo-image-manipulator and expo-print, on both systems.
+ * `recoverInterruptedShot` handles that of expo-camera.
+ */
+const TEMPORARY_DIRECTORY_NAMES = ['ImagePicker', 'ImageManipulator', 'Print'];
 
 /** Deletes a file in the cache directory. A failure is ignored, because `deleteStaleTemporaryFiles` retries it. */
 export function deleteTemporaryFile(fileStorage: FileStorage, uri: string): void {

@@ -10,6 +10,7 @@ import type { CameraMode } from '../../../test/fakes/fake-camera';
 import type { FakeDevice } from '../../../test/fakes/fake-device';
 import { addRecord, addResidence } from '../../../test/helpers/builders';
 import { changeAppState, pressControl, pressShutter } from '../../../test/helpers/camera';
+import { createJpeg } from '../../../test/helpers/jpeg';
 import { advanceTime, answerDialog, renderApp, restartApp } from '../../../test/helpers/render-app';
 import { createTestServices } from '../../../test/helpers/test-services';
 import { CAMERA_START_TIMEOUT_MS } from './use-camera-session';
@@ -134,6 +135,30 @@ describe('continuous capture', () => {
     expect(listStoredRecords()).toMatchObject([{ symptom: null }]);
   });
 
+  test('offers no undo until a running capture has ended', async () => {
+    await openCamera();
+    await pressShutter();
+    device.camera.mode = 'slow';
+    await pressShutter();
+
+    await pressControl('button', /^Last photo/);
+    expect(screen.queryByRole('button', { name: 'Undo last shot' })).toBeNull();
+    await advanceTime(SLOW_MS);
+
+    expect(await screen.findByRole('button', { name: 'Undo last shot' })).toBeVisible();
+  });
+
+  test('keeps the torch off until a restarted camera is ready', async () => {
+    await openCamera();
+    await pressControl('switch', 'Torch');
+
+    await changeAppState('background');
+    device.camera.mode = 'neverReady';
+    await changeAppState('active');
+
+    expect(device.camera.viewSettings?.isTorchOn).toBe(false);
+  });
+
   test('applies the torch and the zoom to the camera', async () => {
     await openCamera();
 
@@ -175,6 +200,18 @@ describe('continuous capture', () => {
 
     ({ services } = await createTestServices(device));
     expect(listStoredRecords()).toMatchObject([{ roomId: home.rooms.entrance.id, photos: [{}] }]);
+  });
+
+  test('imports a shot whose process exited before its file left the cache', async () => {
+    await openCamera('hanging');
+    await shootFloorScratch();
+    device.fileStorage.writeCacheFile('Camera', 'jpg', createJpeg());
+
+    await restartApp(device);
+    await advanceTime(0);
+
+    ({ services } = await createTestServices(device));
+    expect(listStoredRecords()).toMatchObject([{ roomPart: 'floor', symptom: 'scratch', photos: [{}] }]);
   });
 });
 

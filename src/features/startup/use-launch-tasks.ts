@@ -6,6 +6,7 @@ import { usePurchaseSync } from '@/features/purchase/use-purchase-sync';
 import { retryPendingCaptures } from '@/photos/capture-queue';
 import { processPendingFileDeletions } from '@/photos/file-cleanup';
 import { importInterruptedPick } from '@/photos/pick-photos';
+import { recoverInterruptedShot } from '@/photos/recover-shot';
 import { deleteStaleTemporaryFiles } from '@/photos/temporary-files';
 import { removeExpiredExports } from '@/services/export-files';
 import { useServices } from '@/services/services-context';
@@ -17,6 +18,7 @@ export function useLaunchTasks(): void {
 
   useEffect(() => {
     deleteStaleWorkDirectories(services.fileStorage);
+    recoverInterruptedShot(services);
     deleteStaleTemporaryFiles(services.fileStorage);
     void processPendingFileDeletions(services);
     removeExpiredExports(services);
