@@ -58,8 +58,8 @@ type CameraFrameProps = CameraContent & {
 export function CameraFrame({ shutter, ...props }: CameraFrameProps): ReactElement {
   const { t } = useTranslation();
   const { showSuccess } = useFeedback();
-  const insets = useSafeAreaInsets();
-  const viewfinderSize = useViewfinderSize();
+  const bottomMargin = Math.max(useSafeAreaInsets().bottom, spacing.sm);
+  const viewfinderSize = useViewfinderSize(bottomMargin);
   const session = useCameraSession(shutter);
   const requestClose = useDeferredClose(shutter, props.onClose);
   const cameraRef = useRef<CameraHandle>(null);
@@ -127,7 +127,7 @@ export function CameraFrame({ shutter, ...props }: CameraFrameProps): ReactEleme
               )}
             </View>
           </View>
-          <View style={[styles.controls, { marginBottom: insets.bottom }]}>
+          <View style={[styles.controls, { marginBottom: bottomMargin }]}>
             <View style={styles.controlRow}>{props.controls}</View>
             <ShutterBar
               thumbnail={<ShotThumbnail shutter={shutter} onPress={() => setIsSheetOpen(true)} />}
@@ -154,13 +154,13 @@ export function CameraFrame({ shutter, ...props }: CameraFrameProps): ReactEleme
 }
 
 /** Returns the largest 3:4 size that leaves room for the header and the controls. */
-function useViewfinderSize(): Size {
+function useViewfinderSize(bottomMargin: number): Size {
   const { fontScale, ...windowSize } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const headerHeight = CAMERA_HEADER_HEIGHT * Math.min(Math.max(fontScale, 1), MAX_COMPACT_FONT_SCALE);
   const availableSize = {
     width: windowSize.width - insets.left - insets.right,
-    height: windowSize.height - insets.top - insets.bottom - headerHeight - MIN_CONTROLS_HEIGHT,
+    height: windowSize.height - insets.top - bottomMargin - headerHeight - MIN_CONTROLS_HEIGHT,
   };
   const { width, height } = fitImageInFrame(PHOTO_RATIO, availableSize, 'contain');
   return { width, height };

@@ -26,13 +26,13 @@ export const captureStrings = defineStrings({
     retakeSaved: 'Retake saved',
     opacity: { label: 'Opacity of the move-in photo', step: 'Change opacity', value: '{{percent}}%' },
     hint: {
-      start: 'One wide shot, then close-ups of any marks',
+      start: 'One wide shot, then any marks',
       symptom: 'The next shot becomes its own record',
       closeUp: 'Move closer. This shot joins the last record',
       newDamage: 'Choose a part and a symptom, then shoot',
       noReference: 'No move-in photo here. Start with a wide shot',
       align: 'Line up the two pictures, then shoot',
-      landscape: 'Turn your phone left and line up the pictures',
+      landscape: 'Turn the phone left, then line up',
       newRoom: 'Next room: {{room}}',
     },
     lastShot: {
@@ -172,7 +172,7 @@ export const captureStrings = defineStrings({
     paused: { title: 'カメラを一時停止しています', message: '写真は残っています。戻ると続きから撮れます。' },
     missingReference: {
       title: '入居時の写真を読み込めませんでした',
-      message: '同じ場所を思い出して撮るか、スキップしてください。',
+      message: '同じ場所を撮るか、スキップしてください。',
     },
     shotError: {
       timedOut: {
