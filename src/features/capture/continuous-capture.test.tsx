@@ -261,6 +261,16 @@ describe('bad input', () => {
     expect(listStoredRecords()).toMatchObject([{ roomPart: 'floor', symptom: 'scratch' }]);
   });
 
+  test('a capture that never settles releases the camera before it restarts it', async () => {
+    await openCamera('hanging');
+    await pressShutter();
+
+    await advanceTime(CAPTURE_TIMEOUT_MS);
+
+    expect(device.camera.viewSettings).toBeNull();
+    expect(await screen.findByRole('button', { name: 'Shutter', disabled: false })).toBeVisible();
+  });
+
   test('closing right after the shutter waits for the photo', async () => {
     await openCamera('slow');
     await pressShutter();

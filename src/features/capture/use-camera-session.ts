@@ -8,13 +8,14 @@ import { useCameraPermission } from './use-camera-permission';
 import type { Shutter } from './use-shutter';
 
 export const CAMERA_START_TIMEOUT_MS = 8000;
+/** On Android a view that is destroyed unbinds every camera, so its successor must not mount in the same commit. */
+const REMOUNT_DELAY_MS = 300;
 
 type ViewStatus = 'starting' | 'ready' | 'unavailable';
 
 export type CameraSession = {
   status: ViewStatus | 'awaitingPermission' | 'denied' | 'paused';
-  /** Changes when the camera view must be mounted anew. */
-  viewKey: number;
+  isViewMounted: boolean;
   onReady(): void;
   onError(): void;
   restart(): void;
@@ -28,11 +29,12 @@ export function useCameraSession({ isCapturing, timeoutCount }: Shutter): Camera
   const isAppActive = useIsAppActive();
   const [viewStatus, setViewStatus] = useState<ViewStatus>('starting');
   const [restartCount, setRestartCount] = useState(0);
+  const [handledTimeoutCount, setHandledTimeoutCount] = useState(0);
 
   // Unmounting the view during a capture would cancel it.
   const isRunning = isGranted && ((isFocused && isAppActive) || isCapturing);
   // After a capture that never settled, iOS rejects every further one from the same view.
-  const viewKey = restartCount + timeoutCount;
+  const isRemounting = handledTimeoutCount < timeoutCount;
 
   const requestAccessOnce = useEffectEvent(requestAccess);
   useEffect(() => void requestAccessOnce(), []);
@@ -49,7 +51,13 @@ export function useCameraSession({ isCapturing, timeoutCount }: Shutter): Camera
       clearTimeout(timer);
       setViewStatus('starting');
     };
-  }, [isRunning, viewKey]);
+  }, [isRunning, restartCount, timeoutCount]);
+
+  useEffect(() => {
+    if (!isRemounting) return;
+    const timer = setTimeout(() => setHandledTimeoutCount(timeoutCount), REMOUNT_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isRemounting, timeoutCount]);
 
   function getStatus(): CameraSession['status'] {
     if (!isGranted) return isRefused ? 'denied' : 'awaitingPermission';
@@ -58,7 +66,7 @@ export function useCameraSession({ isCapturing, timeoutCount }: Shutter): Camera
 
   return {
     status: getStatus(),
-    viewKey,
+    isViewMounted: isRunning && !isRemounting && viewStatus !== 'unavailable',
     onReady: () => setViewStatus('ready'),
     onError: () => setViewStatus('unavailable'),
     restart: () => setRestartCount(restartCount + 1),

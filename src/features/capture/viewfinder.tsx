@@ -59,9 +59,8 @@ export function Viewfinder({
     <View style={[styles.container, size]}>
       <GestureDetector gesture={pinchGesture}>
         <View collapsable={false} style={[styles.frame, { backgroundColor: colors.surface }]}>
-          {(status === 'starting' || status === 'ready') && (
+          {session.isViewMounted && (
             <camera.View
-              key={session.viewKey}
               ref={cameraRef}
               style={StyleSheet.absoluteFill}
               // iOS lights the torch only of a session that is already running.
