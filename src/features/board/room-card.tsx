@@ -10,6 +10,7 @@ import { IconButton } from '@/components/icon-button';
 import { radius, spacing, useColors } from '@/components/theme';
 import { TimePointDot } from '@/components/time-point-dot';
 import { Touchable } from '@/components/touchable';
+import { useIsNarrow } from '@/components/use-is-narrow';
 import { TIME_POINTS, type TimePoint } from '@/domain/time-point';
 import { routes } from '@/features/navigation/routes';
 import { formatYen } from '@/i18n/formatters';
@@ -17,7 +18,6 @@ import { getRoomName } from '@/i18n/labels';
 
 import type { BoardCard } from './load-board';
 import { RoomCover } from './room-cover';
-import { useIsNarrow } from './use-is-narrow';
 
 const ADD_BUTTON_SIZE = 36;
 

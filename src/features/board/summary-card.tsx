@@ -11,6 +11,7 @@ import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { IconButton } from '@/components/icon-button';
 import { MAX_COMPACT_FONT_SCALE, radius, sizes, spacing, useIsLargeText } from '@/components/theme';
+import { useIsNarrow } from '@/components/use-is-narrow';
 import { routes } from '@/features/navigation/routes';
 import { formatYen } from '@/i18n/formatters';
 
@@ -18,7 +19,6 @@ import { CoverageRing } from './coverage-ring';
 import type { Board } from './load-board';
 import { getCaptureAction, getCoverageHint } from './next-step';
 import { ReportHint } from './report-hint';
-import { useIsNarrow } from './use-is-narrow';
 
 /** The coverage and the main button: the camera, or bill entry at After billing. */
 export function SummaryCard({ board }: { board: Board }): ReactElement {
