@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
-import { spacing } from '@/components/theme';
+import { spacing, useIsLargeText } from '@/components/theme';
 import { Touchable } from '@/components/touchable';
 import type { RecordWithPhotos } from '@/domain/condition-record';
 import type { RecordSelection } from '@/features/record-selection/use-record-selection';
 import { getRecordTitle } from '@/i18n/labels';
 
-import { COLUMN_INSET, columnStyles } from './column-styles';
+import { COLUMN_INSET, useColumnStyles } from './column-styles';
 import { RecordCell } from './record-cell';
 import { getRecordPressHandlers } from './record-press-handlers';
 
@@ -19,6 +19,8 @@ type ChargeCardProps = { charge: RecordWithPhotos; selection: RecordSelection };
 /** An After-billing record with no link. Its title and memo use the two earlier columns, which stay empty. */
 export function ChargeCard({ charge, selection }: ChargeCardProps): ReactElement {
   const { t } = useTranslation();
+  const columnStyles = useColumnStyles();
+  const isLargeText = useIsLargeText();
   return (
     <Card style={[columnStyles.columns, styles.card]}>
       {/* Extends the touch target of the cell, which screen readers use instead. */}
@@ -27,7 +29,7 @@ export function ChargeCard({ charge, selection }: ChargeCardProps): ReactElement
         accessible={false}
         focusable={false}
         {...getRecordPressHandlers(charge.id, selection)}
-        style={styles.twoColumns}
+        style={!isLargeText && styles.twoColumns}
       >
         <AppText variant="bodyStrong" style={styles.text}>
           {getRecordTitle(t, charge)}

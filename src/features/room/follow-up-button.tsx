@@ -1,24 +1,23 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
+import { MAX_FONT_SCALE, radius, sizes, spacing, useIsLargeText } from '@/components/theme';
 import { Touchable } from '@/components/touchable';
+import { useIsNarrow } from '@/components/use-is-narrow';
 import type { RecordWithPhotos } from '@/domain/condition-record';
 import type { TimePoint } from '@/domain/time-point';
 
 import { getFollowUpAction } from './follow-up-action';
 
-/** Below this width, the Japanese label for Retake would wrap its last character. */
-const NARROW_WINDOW_WIDTH = 360;
-
 type FollowUpButtonProps = {
   earlierRecord: RecordWithPhotos;
   timePoint: TimePoint;
   isDisabled: boolean;
-  /** Gives the shape. */
+  /** Gives the colours, and the shape unless the text is large. */
   style: StyleProp<ViewStyle>;
 };
 
@@ -30,22 +29,23 @@ export function FollowUpButton({
   style,
 }: FollowUpButtonProps): ReactElement {
   const { t } = useTranslation();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
   const { icon, label, accessibilityLabel, route } = getFollowUpAction(t, earlierRecord, timePoint);
   return (
     <Touchable
       aria-label={accessibilityLabel}
       disabled={isDisabled}
       onPress={() => router.navigate(route)}
-      style={[styles.button, style]}
+      style={[styles.button, isLargeText && styles.wideButton, style]}
     >
       <Icon icon={icon} color="textSecondary" size={18} />
       <AppText
         variant="chip"
         color="textSecondary"
         isCentered
-        maxFontSizeMultiplier={1}
-        style={isNarrow && styles.narrowLabel}
+        maxFontSizeMultiplier={isLargeText ? MAX_FONT_SCALE : 1}
+        style={isLargeText ? styles.wideLabel : isNarrow && styles.narrowLabel}
       >
         {label}
       </AppText>
@@ -55,5 +55,14 @@ export function FollowUpButton({
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center', gap: 2 },
+  wideButton: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    gap: spacing.sm,
+    padding: spacing.sm,
+    borderRadius: radius.thumbnail,
+  },
+  wideLabel: { flexShrink: 1 },
+  // At the regular size, the Japanese label for Retake would wrap its last character.
   narrowLabel: { fontSize: 10.5 },
 });

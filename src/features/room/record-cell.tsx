@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { CheckCircle } from '@/components/check-circle';
 import { SeverityBars } from '@/components/severity-bars';
-import { MAX_COMPACT_FONT_SCALE, spacing } from '@/components/theme';
+import { spacing, useIsLargeText } from '@/components/theme';
 import { Touchable } from '@/components/touchable';
 import { getRecordDate, type RecordWithPhotos } from '@/domain/condition-record';
 import type { SharedCharge } from '@/domain/room-rows';
@@ -27,7 +27,7 @@ type RecordCellProps = {
   sharedCharge?: SharedCharge;
 };
 
-/** The tile of a record with its captions, as one control. */
+/** The tile of a record with its captions, as one control. Large text moves the captions beside the tile. */
 export function RecordCell({
   record,
   selection,
@@ -37,11 +37,14 @@ export function RecordCell({
 }: RecordCellProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const isLargeText = useIsLargeText();
   const isSelected = selection.selectedIds.has(record.id);
   const isRepeatedCharge = sharedCharge?.isFirstOccurrence === false;
   const isCharge = record.timePoint === 'postBilling';
-  const isAmountOnTile = isCharge && record.photos.length === 0;
+  const isMemoOnly = !isCharge && record.photos.length === 0;
+  const isAmountOnTile = isCharge && record.photos.length === 0 && !isLargeText;
 
+  const timePointName = t(`terms.timePoint.${record.timePoint}`);
   const title = getRecordTitle(t, record);
   const date = formatDate(getRecordDate(record).date, language);
   const amount = record.claimAmountYen === null || isRepeatedCharge ? null : formatYen(record.claimAmountYen);
@@ -49,7 +52,7 @@ export function RecordCell({
     ? t('room.sharedCharge', { spotCount: sharedCharge.spotCount })
     : null;
   const labelParts = [
-    t(`terms.timePoint.${record.timePoint}`),
+    timePointName,
     title,
     record.severity && t('terms.severityValue', { severity: t(`terms.severity.${record.severity}`) }),
     date,
@@ -66,6 +69,7 @@ export function RecordCell({
       aria-label={labelParts.filter(Boolean).join(t('common.listSeparator'))}
       aria-checked={selection.isActive ? isSelected : undefined}
       {...getRecordPressHandlers(record.id, selection)}
+      style={isLargeText && styles.stackedCell}
     >
       <RecordTile record={record} isRepeatedCharge={isRepeatedCharge} />
       {selection.isActive && (
@@ -73,7 +77,12 @@ export function RecordCell({
           <CheckCircle isChecked={isSelected} />
         </View>
       )}
-      <View style={styles.captions}>
+      <View style={isLargeText ? styles.trailingCaptions : styles.captions}>
+        {isLargeText && (
+          <AppText variant="chip" color={record.timePoint}>
+            {timePointName}
+          </AppText>
+        )}
         {shouldShowTitle && (
           <View style={styles.titleRow}>
             <Caption color="text" numberOfLines={2} style={styles.title}>
@@ -89,26 +98,22 @@ export function RecordCell({
           </Caption>
         )}
         {spotCountLabel !== null && <Caption color="postBilling">{spotCountLabel}</Caption>}
+        {isLargeText && isRepeatedCharge && <Caption color="postBilling">{t('room.repeatedCharge')}</Caption>}
+        {isLargeText && isMemoOnly && <Caption numberOfLines={2}>{record.memo}</Caption>}
       </View>
     </Touchable>
   );
 }
 
 function Caption({ style, ...textProps }: ComponentProps<typeof AppText>): ReactElement {
-  return (
-    <AppText
-      variant="chip"
-      color="textSecondary"
-      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-      {...textProps}
-      style={[styles.caption, style]}
-    />
-  );
+  return <AppText variant="chip" color="textSecondary" {...textProps} style={[styles.caption, style]} />;
 }
 
 const styles = StyleSheet.create({
   checkCircle: { position: 'absolute', top: spacing.xs, left: spacing.xs },
   captions: { paddingTop: spacing.xs, paddingLeft: 2 },
+  stackedCell: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  trailingCaptions: { flex: 1 },
   caption: { fontWeight: '400' },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   title: { flexShrink: 1 },

@@ -1,19 +1,20 @@
+import type { LucideIcon } from 'lucide-react-native';
 import Images from 'lucide-react-native/icons/images';
 import Link from 'lucide-react-native/icons/link';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import ReceiptJapaneseYen from 'lucide-react-native/icons/receipt-japanese-yen';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
-import { MAX_COMPACT_FONT_SCALE, radius, spacing, useColors } from '@/components/theme';
+import { MAX_COMPACT_FONT_SCALE, radius, spacing, useColors, useIsLargeText } from '@/components/theme';
 import type { RecordWithPhotos } from '@/domain/condition-record';
 import { PhotoImage } from '@/features/photo-display/photo-image';
 import { formatYen } from '@/i18n/formatters';
 
-import { columnStyles } from './column-styles';
+import { useColumnStyles } from './column-styles';
 
 /** From seven digits on, an amount in the larger type is wider than a tile on a 320 pt screen. */
 const LONG_AMOUNT_YEN = 1_000_000;
@@ -23,19 +24,17 @@ type RecordTileProps = { record: RecordWithPhotos; isRepeatedCharge: boolean };
 /** The picture of a record: its first photo, else its amount, else its memo. */
 export function RecordTile({ record, isRepeatedCharge }: RecordTileProps): ReactElement {
   const { t } = useTranslation();
-  const colors = useColors();
+  const columnStyles = useColumnStyles();
   const [photo] = record.photos;
   const amountYen = record.claimAmountYen;
-  const chargeTileStyle = [columnStyles.tile, styles.padded, { backgroundColor: colors.postBillingTint }];
 
   if (isRepeatedCharge) {
     return (
-      <View style={chargeTileStyle}>
-        <Icon icon={Link} color="postBilling" size={18} />
+      <IconTile icon={Link} isCharge>
         <AppText variant="chip" color="postBilling" isCentered maxFontSizeMultiplier={1}>
           {t('room.repeatedCharge')}
         </AppText>
-      </View>
+      </IconTile>
     );
   }
   if (photo !== undefined) {
@@ -48,8 +47,7 @@ export function RecordTile({ record, isRepeatedCharge }: RecordTileProps): React
   }
   if (record.timePoint === 'postBilling') {
     return (
-      <View style={chargeTileStyle}>
-        <Icon icon={ReceiptJapaneseYen} color="postBilling" size={18} />
+      <IconTile icon={ReceiptJapaneseYen} isCharge>
         <AppText
           variant={(amountYen ?? 0) < LONG_AMOUNT_YEN ? 'bodyStrong' : 'label'}
           color="postBilling"
@@ -58,12 +56,11 @@ export function RecordTile({ record, isRepeatedCharge }: RecordTileProps): React
         >
           {formatYen(amountYen)}
         </AppText>
-      </View>
+      </IconTile>
     );
   }
   return (
-    <View style={[columnStyles.tile, styles.padded, { backgroundColor: colors.muted }]}>
-      <Icon icon={NotebookPen} color="textSecondary" size={18} />
+    <IconTile icon={NotebookPen} isCharge={false}>
       <AppText
         variant="chip"
         color="textSecondary"
@@ -74,6 +71,22 @@ export function RecordTile({ record, isRepeatedCharge }: RecordTileProps): React
       >
         {record.memo}
       </AppText>
+    </IconTile>
+  );
+}
+
+type IconTileProps = { icon: LucideIcon; isCharge: boolean; children: ReactNode };
+
+/** Omits `children` when the text is large, because `RecordCell` then shows that text beside the tile. */
+function IconTile({ icon, isCharge, children }: IconTileProps): ReactElement {
+  const colors = useColors();
+  const columnStyles = useColumnStyles();
+  const isLargeText = useIsLargeText();
+  const backgroundColor = isCharge ? colors.postBillingTint : colors.muted;
+  return (
+    <View style={[columnStyles.tile, styles.padded, { backgroundColor }]}>
+      <Icon icon={icon} color={isCharge ? 'postBilling' : 'textSecondary'} size={isLargeText ? 28 : 18} />
+      {!isLargeText && children}
     </View>
   );
 }

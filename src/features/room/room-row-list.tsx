@@ -2,7 +2,7 @@ import { LegendList } from '@legendapp/list/react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/components/theme';
+import { spacing, useIsLargeText } from '@/components/theme';
 import type { RecordWithPhotos } from '@/domain/condition-record';
 import type { RoomRow } from '@/domain/room-rows';
 import type { RecordSelection } from '@/features/record-selection/use-record-selection';
@@ -18,11 +18,15 @@ const ESTIMATED_ROW_HEIGHT = 168;
 type RoomRowListProps = { detail: RoomDetail; selection: RecordSelection };
 
 export function RoomRowList({ detail, selection }: RoomRowListProps): ReactElement {
+  // Stacked cells name their time points, so the headings can scroll away.
+  const isLargeText = useIsLargeText();
+  const headings = <ColumnHeadings recordCounts={detail.recordCounts} />;
   return (
     <>
-      <ColumnHeadings recordCounts={detail.recordCounts} />
+      {!isLargeText && headings}
       <LegendList
         data={detail.rows}
+        ListHeaderComponent={isLargeText ? headings : null}
         extraData={selection}
         keyExtractor={(row) => row.key}
         estimatedItemSize={ESTIMATED_ROW_HEIGHT}
@@ -47,8 +51,9 @@ function RoomRowContent({
 }): ReactElement {
   if (row.type === 'unlinked') return <UnlinkedCards row={row} selection={selection} />;
   const { firstRecord } = row.spot;
-  if (firstRecord.timePoint === 'postBilling')
+  if (firstRecord.timePoint === 'postBilling') {
     return <ChargeCard charge={firstRecord} selection={selection} />;
+  }
   return <SpotCard row={row} selection={selection} />;
 }
 

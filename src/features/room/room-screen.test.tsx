@@ -1,15 +1,13 @@
-import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
 
 import { addLink, addRecord } from '../../../test/helpers/builders';
+import { pressButton } from '../../../test/helpers/press-button';
 import { answerDialog, renderApp } from '../../../test/helpers/render-app';
 import { createResidenceFixture, type ResidenceFixture } from '../../../test/helpers/residence-fixture';
 
 async function openKitchen({ device, rooms }: ResidenceFixture): Promise<void> {
   await renderApp({ device, url: `/room/${rooms.kitchen.id}` });
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('an empty room offers its camera', async () => {
@@ -125,4 +123,20 @@ test('a link to a deleted room shows a way back', async () => {
   await renderApp({ device, url: '/room/deleted' });
 
   expect(await screen.findByRole('button', { name: 'Go to the Board' })).toBeOnTheScreen();
+});
+
+describe('at 200% text', () => {
+  const regularWindow = Dimensions.get('window');
+  beforeEach(() => Dimensions.set({ window: { ...regularWindow, fontScale: 2 } }));
+  afterAll(() => Dimensions.set({ window: regularWindow }));
+
+  test('a stacked cell names its time point', async () => {
+    const fixture = await createResidenceFixture();
+    addRecord(fixture.services, fixture.rooms.kitchen, { timePoint: 'preMoveOut' });
+    await openKitchen(fixture);
+
+    const cell = await screen.findByRole('button', { name: /^Before move-out/ });
+
+    expect(within(cell).getByText('Before move-out')).toBeOnTheScreen();
+  });
 });

@@ -8,7 +8,7 @@ import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { SeverityBars } from '@/components/severity-bars';
-import { MAX_COMPACT_FONT_SCALE, sizes, spacing, useColors } from '@/components/theme';
+import { sizes, spacing, useColors, useIsLargeText } from '@/components/theme';
 import { Touchable } from '@/components/touchable';
 import type { RecordWithPhotos } from '@/domain/condition-record';
 import { findSpotPair, type PhotoPair } from '@/domain/photo-comparison';
@@ -19,7 +19,7 @@ import { routes } from '@/features/navigation/routes';
 import type { RecordSelection } from '@/features/record-selection/use-record-selection';
 import { getRecordTitle } from '@/i18n/labels';
 
-import { COLUMN_INSET, columnStyles } from './column-styles';
+import { COLUMN_INSET, useColumnStyles } from './column-styles';
 import { FollowUpButton } from './follow-up-button';
 import { RecordCell } from './record-cell';
 
@@ -28,13 +28,17 @@ type SpotCardProps = { row: SpotRow<RecordWithPhotos>; selection: RecordSelectio
 /** One spot across the three time points. */
 export function SpotCard({ row, selection }: SpotCardProps): ReactElement {
   const { t } = useTranslation();
+  const columnStyles = useColumnStyles();
+  const isLargeText = useIsLargeText();
   const { firstRecord } = row.spot;
   const title = getRecordTitle(t, firstRecord);
   const pair = findSpotPair(row.spot);
+  // Stacked cells need no placeholder for the time points before the first record.
+  const timePoints = TIME_POINTS.slice(isLargeText ? TIME_POINTS.indexOf(firstRecord.timePoint) : 0);
   return (
     <Card style={styles.card}>
-      <View style={styles.header}>
-        <View style={styles.titleRow}>
+      <View style={isLargeText ? styles.stackedHeader : styles.header}>
+        <View style={[styles.titleRow, !isLargeText && styles.fill]}>
           <AppText role="heading" variant="bodyStrong" style={styles.title}>
             {title}
           </AppText>
@@ -43,7 +47,7 @@ export function SpotCard({ row, selection }: SpotCardProps): ReactElement {
         {pair && <CompareButton pair={pair} title={title} isDisabled={selection.isActive} />}
       </View>
       <View style={columnStyles.columns}>
-        {TIME_POINTS.map((timePoint) => (
+        {timePoints.map((timePoint) => (
           <View key={timePoint} style={columnStyles.column}>
             <SpotCells row={row} selection={selection} timePoint={timePoint} />
           </View>
@@ -60,6 +64,8 @@ function SpotCells({
 }: SpotCardProps & { timePoint: TimePoint }): ReactElement | ReactElement[] {
   const { t } = useTranslation();
   const colors = useColors();
+  const columnStyles = useColumnStyles();
+  const isLargeText = useIsLargeText();
 
   function differsFromRowTitle(record: RecordWithPhotos): boolean {
     // A Photo-only retake adds nothing to the title of its spot.
@@ -99,7 +105,7 @@ function SpotCells({
       earlierRecord={earlierRecord}
       timePoint={timePoint}
       isDisabled={selection.isActive}
-      style={[columnStyles.tile, styles.emptyTile, { borderColor: colors.border }]}
+      style={[!isLargeText && columnStyles.tile, styles.emptyTile, { borderColor: colors.border }]}
     />
   );
 }
@@ -123,7 +129,7 @@ function CompareButton({
       style={styles.compareButton}
     >
       <Icon icon={Columns2} color="textSecondary" size={16} />
-      <AppText variant="label" color="textSecondary" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+      <AppText variant="label" color="textSecondary">
         {t('room.compare')}
       </AppText>
     </Touchable>
@@ -133,15 +139,16 @@ function CompareButton({
 const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: 0, paddingBottom: 10, paddingHorizontal: COLUMN_INSET },
   header: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
-  titleRow: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6, padding: spacing.xs },
+  stackedHeader: { alignItems: 'flex-start', paddingTop: spacing.xs },
+  fill: { flex: 1 },
+  titleRow: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6, padding: spacing.xs },
   title: { flexShrink: 1 },
   compareButton: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    paddingLeft: spacing.sm,
-    paddingRight: spacing.xs,
+    paddingHorizontal: spacing.xs,
   },
   noLink: { fontWeight: '400' },
   emptyTile: { borderWidth: 1, borderStyle: 'dashed' },

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
-import { radius, sizes, spacing, useColors } from '@/components/theme';
+import { radius, sizes, spacing, useColors, useIsLargeText } from '@/components/theme';
 import type { RecordWithPhotos } from '@/domain/condition-record';
 import type { UnlinkedRow } from '@/domain/room-rows';
 import { TIME_POINTS } from '@/domain/time-point';
 import type { RecordSelection } from '@/features/record-selection/use-record-selection';
 
-import { COLUMN_INSET, columnStyles } from './column-styles';
+import { COLUMN_INSET, useColumnStyles } from './column-styles';
 import { FollowUpButton } from './follow-up-button';
 import { RecordCell } from './record-cell';
 
@@ -20,6 +20,8 @@ type UnlinkedCardsProps = { row: UnlinkedRow<RecordWithPhotos>; selection: Recor
 export function UnlinkedCards({ row, selection }: UnlinkedCardsProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const columnStyles = useColumnStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View>
       {row.isFirst && (
@@ -32,14 +34,15 @@ export function UnlinkedCards({ row, selection }: UnlinkedCardsProps): ReactElem
           </AppText>
         </View>
       )}
-      <View testID="unlinked-row" style={[columnStyles.columns, styles.columns]}>
+      <View testID="unlinked-row" style={[columnStyles.columns, !isLargeText && styles.columns]}>
         {TIME_POINTS.map((timePoint, columnIndex) => {
           const record = row.records[timePoint];
+          if (record === null && isLargeText) return null;
           const nextTimePoint = TIME_POINTS[columnIndex + 1];
           return (
             <View key={timePoint} testID="unlinked-column" style={columnStyles.column}>
               {record && (
-                <Card style={styles.card}>
+                <Card style={isLargeText ? styles.stackedCard : styles.card}>
                   <RecordCell record={record} selection={selection} shouldShowTitle isUnlinked />
                   {nextTimePoint && (
                     <FollowUpButton
@@ -71,5 +74,6 @@ const styles = StyleSheet.create({
     padding: spacing.xs,
     borderRadius: radius.thumbnail + spacing.xs,
   },
+  stackedCard: { gap: spacing.sm, padding: COLUMN_INSET },
   followUpButton: { minHeight: sizes.touchTarget, paddingVertical: 6, borderRadius: radius.thumbnail },
 });
