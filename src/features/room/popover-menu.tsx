@@ -35,9 +35,9 @@ export function PopoverMenu({ items, onClose }: PopoverMenuProps): ReactElement 
         role="button"
         aria-label={t('common.close')}
         onPress={onClose}
-        style={[styles.backdrop, { backgroundColor: colors.scrim }]}
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
       />
-      <View style={styles.menu}>
+      <View style={[styles.menu, { borderColor: colors.border }]}>
         <ScrollView alwaysBounceVertical={false} style={styles.scrollView}>
           <ListGroup>
             {items.map((item) => (
@@ -52,13 +52,13 @@ export function PopoverMenu({ items, onClose }: PopoverMenuProps): ReactElement 
 
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', inset: 0, alignItems: 'flex-end', paddingHorizontal: spacing.lg },
-  backdrop: { position: 'absolute', inset: 0, opacity: 0.5 },
   menu: {
     flexShrink: 1,
     width: 288,
     maxWidth: '100%',
     marginBottom: spacing.lg,
-    borderRadius: radius.card,
+    borderWidth: 1,
+    borderRadius: radius.card + 1,
     boxShadow: shadows.raised,
   },
   scrollView: { flexGrow: 0, borderRadius: radius.card },

@@ -56,7 +56,8 @@ function RoomContent({ detail, onRoomDeleted }: { detail: RoomDetail; onRoomDele
 
   return (
     <Screen>
-      <View aria-hidden={overlay === 'menu'} style={styles.content}>
+      {/* If it were flattened, a change of `aria-hidden` would reparent the native list. */}
+      <View collapsable={false} aria-hidden={overlay === 'menu'} style={styles.content}>
         <ScreenHeader title={getRoomName(t, room)}>
           {hasMenu && (
             <IconButton icon={Ellipsis} label={t('room.menu')} onPress={() => setOverlay('menu')} />
