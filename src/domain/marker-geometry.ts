@@ -12,7 +12,11 @@ const NEW_MARKER_RADIUS_POINTS = 40;
 /** Half of a 44 pt touch target. */
 const MIN_HIT_RADIUS_POINTS = 22;
 
+export const RESIZE_HANDLE_DOT_SIZE = 20;
+
 export type Circle = Point & { radius: number };
+
+type Bounds = Size & { left: number; top: number };
 
 export function projectMarker(marker: PhotoMarker, imageRectangle: Rectangle): Circle {
   'worklet';
@@ -20,9 +24,22 @@ export function projectMarker(marker: PhotoMarker, imageRectangle: Rectangle): C
   return { x: imageRectangle.x + cx, y: imageRectangle.y + cy, radius: r };
 }
 
-export function getCircleBounds({ x, y, radius }: Circle): Size & { left: number; top: number } {
+export function getCircleBounds({ x, y, radius }: Circle): Bounds {
   'worklet';
   return { left: x - radius, top: y - radius, width: 2 * radius, height: 2 * radius };
+}
+
+/** The dot is centred on the circle's lower right diagonal. The touch target extends away from the circle. */
+export function getResizeHandleBounds({ x, y, radius }: Circle): Bounds {
+  'worklet';
+  const offset = radius * Math.SQRT1_2 - RESIZE_HANDLE_DOT_SIZE / 2;
+  const size = 2 * MIN_HIT_RADIUS_POINTS;
+  return { left: x + offset, top: y + offset, width: size, height: size };
+}
+
+export function isOnResizeHandle(marker: PhotoMarker, point: Point, imageRectangle: Rectangle): boolean {
+  const { left, top, width, height } = getResizeHandleBounds(projectMarker(marker, imageRectangle));
+  return point.x >= left && point.x <= left + width && point.y >= top && point.y <= top + height;
 }
 
 /** The centre stays inside the image. */

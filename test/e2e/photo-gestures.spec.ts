@@ -126,6 +126,17 @@ test('a marker that is tapped, dragged and resized under zoom is saved where it 
   expect(await measureMarker(photo)).toEqual(matchMarker(editedMarker));
 });
 
+test('a tap on the resize handle adds no marker', async ({ page }) => {
+  await openApp(page, DOOR_URL);
+  await page.getByRole('button', { name: 'Edit circles' }).click();
+  const handleCenter = getBoundsCenter(await getSettledBounds(page.getByTestId('marker-handle')));
+
+  await page.touchscreen.tap(handleCenter.x, handleCenter.y);
+  await page.getByRole('button', { name: 'Done' }).click();
+
+  await expect(getPhoto(page).getByTestId('marker')).toHaveCount(1);
+});
+
 test('dragging the knob moves the divider of a zoomed comparison', async ({ page }) => {
   await openApp(page, COMPARE_URL);
   const knob = page.getByRole('slider');

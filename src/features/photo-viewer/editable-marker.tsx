@@ -6,14 +6,20 @@ import Animated, { useAnimatedStyle, useSharedValue, type SharedValue } from 're
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { MarkerStroke } from '@/components/marker-overlay';
-import { radius, sizes, useColors } from '@/components/theme';
+import { radius, useColors } from '@/components/theme';
 import { useAnnouncement } from '@/components/use-announcement';
-import { getCircleBounds, moveMarker, projectMarker, resizeMarker } from '@/domain/marker-geometry';
+import {
+  getCircleBounds,
+  getResizeHandleBounds,
+  moveMarker,
+  projectMarker,
+  RESIZE_HANDLE_DOT_SIZE,
+  resizeMarker,
+} from '@/domain/marker-geometry';
 import type { PhotoMarker } from '@/domain/photo';
 import { transformRectangle } from '@/domain/zoom-transform';
 import { MARKER_STROKE_WIDTH, type ZoomedMarkerProps } from '@/features/photo-zoom/zoomed-marker';
 
-const HANDLE_DOT_SIZE = 20;
 /** Below the threshold of the photo's own pan, so that a drag that starts on a marker moves the marker. */
 const DRAG_THRESHOLD = 2;
 
@@ -51,11 +57,11 @@ export function EditableMarker({
   const circleStyle = useAnimatedStyle(() =>
     getCircleBounds(projectMarker(liveMarker.get(), transformRectangle(imageRectangle, liveTransform.get()))),
   );
-  const handleStyle = useAnimatedStyle(() => {
-    const circle = projectMarker(liveMarker.get(), transformRectangle(imageRectangle, liveTransform.get()));
-    const offset = circle.radius * Math.SQRT1_2 - HANDLE_DOT_SIZE / 2;
-    return { left: circle.x + offset, top: circle.y + offset };
-  });
+  const handleStyle = useAnimatedStyle(() =>
+    getResizeHandleBounds(
+      projectMarker(liveMarker.get(), transformRectangle(imageRectangle, liveTransform.get())),
+    ),
+  );
 
   function saveDrag(draggedMarker: PhotoMarker): void {
     if (!onChange(draggedMarker)) liveMarker.set(marker);
@@ -72,14 +78,14 @@ export function EditableMarker({
           aria-checked={isSelected}
           accessibilityActions={[{ name: 'activate' }]}
           onAccessibilityAction={onSelect}
-          style={[styles.circle, circleStyle]}
+          style={[styles.positioned, circleStyle]}
         >
           <MarkerStroke strokeWidth={MARKER_STROKE_WIDTH} />
         </Animated.View>
       </GestureDetector>
       {isSelected && (
         <GestureDetector gesture={createMarkerDrag('resize', dragOptions)}>
-          <Animated.View testID="marker-handle" style={[styles.handle, handleStyle]}>
+          <Animated.View testID="marker-handle" style={[styles.positioned, handleStyle]}>
             <View
               style={[styles.handleDot, { backgroundColor: colors.onPhoto, borderColor: colors.marker }]}
             />
@@ -120,8 +126,11 @@ function createMarkerDrag(
 }
 
 const styles = StyleSheet.create({
-  circle: { position: 'absolute' },
-  // The touch target extends away from the circle, which leaves a small circle free to be moved.
-  handle: { position: 'absolute', width: sizes.touchTarget, height: sizes.touchTarget },
-  handleDot: { width: HANDLE_DOT_SIZE, height: HANDLE_DOT_SIZE, borderWidth: 2, borderRadius: radius.round },
+  positioned: { position: 'absolute' },
+  handleDot: {
+    width: RESIZE_HANDLE_DOT_SIZE,
+    height: RESIZE_HANDLE_DOT_SIZE,
+    borderWidth: 2,
+    borderRadius: radius.round,
+  },
 });

@@ -6,7 +6,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { PhotoLabel } from '@/components/photo-label';
 import { spacing } from '@/components/theme';
 import { fitImageInFrame } from '@/domain/image-geometry';
-import { findMarkerIndexAt } from '@/domain/marker-geometry';
+import { findMarkerIndexAt, isOnResizeHandle } from '@/domain/marker-geometry';
 import type { PhotoContent, Size } from '@/domain/photo';
 import { transformRectangle, type Point } from '@/domain/zoom-transform';
 import { getPhotoDescription } from '@/features/photo-zoom/photo-description';
@@ -55,8 +55,12 @@ export function ViewerStage({
   function selectOrAddMarker(editor: MarkerEditor, point: Point): void {
     const zoomedRectangle = transformRectangle(imageRectangle, zoom.settledTransform);
     const markerIndex = findMarkerIndexAt(photo.markers, point, zoomedRectangle);
-    if (markerIndex === null) editor.addMarker(point, zoomedRectangle);
-    else editor.selectMarker(markerIndex);
+    if (markerIndex !== null) return editor.selectMarker(markerIndex);
+
+    // A tap on the resize handle never becomes a drag, so it reaches this gesture.
+    const selectedMarker = photo.markers.find((_, index) => index === editor.selectedIndex);
+    if (selectedMarker && isOnResizeHandle(selectedMarker, point, zoomedRectangle)) return;
+    editor.addMarker(point, zoomedRectangle);
   }
 
   const zoomGesture = createZoomGesture(
