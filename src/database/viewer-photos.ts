@@ -2,11 +2,13 @@ import { eq, inArray } from 'drizzle-orm';
 
 import type { RecordWithPhotos } from '@/domain/condition-record';
 import type { PhotoContent } from '@/domain/photo';
+import { parseRecordDraft } from '@/domain/record-draft';
 import type { Room } from '@/domain/room';
 import type { Database } from '@/services/database-driver';
 
 import { recordColumns } from './records';
-import { draftPhotos, photos, records, rooms } from './schema';
+import { getRoom } from './rooms';
+import { draftPhotos, drafts, photos, records, rooms } from './schema';
 
 export type ViewerPhoto = {
   photo: PhotoContent;
@@ -35,4 +37,16 @@ export function listViewerPhotos(database: Database, photoIds: readonly string[]
     .map((photo): ViewerPhoto => ({ photo, owner: null }));
   const photosById = new Map([...savedPhotos, ...unsavedPhotos].map((item) => [item.photo.id, item]));
   return photoIds.flatMap((photoId) => photosById.get(photoId) ?? []);
+}
+
+/** Returns the room chosen in the draft that holds `photoId`. Null is Whole home, which also holds a bill's pages. */
+export function getDraftPhotoRoom(database: Database, photoId: string): Room | null {
+  const draft = database
+    .select({ content: drafts.content })
+    .from(draftPhotos)
+    .innerJoin(drafts, eq(drafts.key, draftPhotos.draftKey))
+    .where(eq(draftPhotos.id, photoId))
+    .get();
+  const roomId = parseRecordDraft(draft?.content)?.form.roomId ?? null;
+  return roomId === null ? null : getRoom(database, roomId);
 }

@@ -4,6 +4,7 @@ import { listDraftPhotos, upsertDraft } from '@/database/drafts';
 import { getRecord } from '@/database/records';
 import type { RecordWithPhotos } from '@/domain/condition-record';
 import type { PhotoMarker } from '@/domain/photo';
+import { createAddDraft } from '@/domain/record-draft';
 
 import { addRecord, type PhotoFields } from '../../../test/helpers/builders';
 import { addDraftPhotos } from '../../../test/helpers/draft-photos';
@@ -33,6 +34,23 @@ async function openViewer(photos: PhotoFields[]): Promise<Viewer> {
     record,
     getMarkers: () => getRecord(fixture.services.database, record.id)?.photos[0]?.markers,
   };
+}
+
+/** Opens the only photo of a draft of a kitchen record. */
+async function openDraftViewer(): Promise<ResidenceFixture> {
+  const fixture = await createResidenceFixture();
+  const { device, services, residence, rooms } = fixture;
+  const location = { residenceId: residence.id, roomId: rooms.kitchen.id, timePoint: 'moveIn' } as const;
+  upsertDraft(services.database, {
+    key: 'draft',
+    residenceId: residence.id,
+    content: createAddDraft('record', location),
+    updatedAt: residence.createdAt,
+  });
+  const [photoId] = await addDraftPhotos(fixture, 'draft', 1);
+  await renderApp({ device, url: `/photo-viewer?photoIds=${photoId}` });
+  await measurePhotoStage();
+  return fixture;
 }
 
 async function pressButtons(...names: string[]): Promise<void> {
@@ -130,17 +148,7 @@ test('Hide removes the markers from view', async () => {
 });
 
 test('a marker on a photo of a draft is saved in the draft', async () => {
-  const fixture = await createResidenceFixture();
-  const { device, services, residence } = fixture;
-  upsertDraft(services.database, {
-    key: 'draft',
-    residenceId: residence.id,
-    content: {},
-    updatedAt: residence.createdAt,
-  });
-  const [photoId] = await addDraftPhotos(fixture, 'draft', 1);
-  await renderApp({ device, url: `/photo-viewer?photoIds=${photoId}` });
-  await measurePhotoStage();
+  const { services } = await openDraftViewer();
 
   await pressButtons('Circle a spot', 'Add a circle');
 
@@ -157,6 +165,14 @@ test('Share sends the unaltered file, named by room and capture date', async () 
     expect(device.shareSheet.sharedFiles).toMatchObject([{ fileName: 'Kitchen_2023-03-28.jpg' }]),
   );
   expect([...(device.shareSheet.sharedFiles[0]?.bytes ?? [])]).toEqual([...bytes]);
+});
+
+test('a shared photo of a draft is named by the room of the draft', async () => {
+  const { device } = await openDraftViewer();
+
+  await pressButtons('Share photo');
+
+  await waitFor(() => expect(device.shareSheet.sharedFiles[0]?.fileName).toMatch(/^Kitchen_/));
 });
 
 test('a full disk makes Share report a failure', async () => {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/icon-button';
 import { useFeedback } from '@/components/use-feedback';
-import type { ViewerPhoto } from '@/database/viewer-photos';
+import { getDraftPhotoRoom, type ViewerPhoto } from '@/database/viewer-photos';
 import { getDatePart } from '@/domain/date-time';
 import { createFileName } from '@/domain/file-name';
 import { getRoomName } from '@/i18n/labels';
@@ -26,9 +26,10 @@ export function SharePhotoButton({
   async function shareCurrentPhoto(): Promise<void> {
     if (isSharingRef.current) return;
     isSharingRef.current = true;
-    const subject = owner === null ? t('photoViewer.title') : getRoomName(t, owner.room);
+    const room = owner === null ? getDraftPhotoRoom(services.database, photo.id) : owner.room;
     const captureDate = photo.takenAt === null ? t('terms.captureTimeUnknown') : getDatePart(photo.takenAt);
-    const result = await sharePhoto(services, photo.fileUri, createFileName([subject, captureDate], 'jpg'));
+    const fileName = createFileName([getRoomName(t, room), captureDate], 'jpg');
+    const result = await sharePhoto(services, photo.fileUri, fileName);
     isSharingRef.current = false;
     if (result.isErr()) showError(t('photoViewer.shareFailed'));
   }
