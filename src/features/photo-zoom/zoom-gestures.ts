@@ -49,8 +49,8 @@ export function createZoomGesture(
     })
     .onEnd(() => {
       'worklet';
-      const { scale, x, y } = liveTransform.get();
-      scheduleOnRN(setSettledTransform, { scale, x, y });
+      // The pan may have ended first. This stops its momentum, so that both transforms stay equal.
+      settleAt(liveTransform.get());
     });
 
   const pan = Gesture.Pan()
