@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PhotoLabel } from '@/components/photo-label';
-import { spacing } from '@/components/theme';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '@/components/theme';
 import { clamp } from '@/domain/clamp';
 import { fitImageInFrame } from '@/domain/image-geometry';
 import type { Size } from '@/domain/photo';
@@ -14,7 +14,7 @@ import type { Zoom } from '@/features/photo-zoom/use-zoom';
 import { ZoomablePhoto } from '@/features/photo-zoom/zoomable-photo';
 import { useLanguage } from '@/i18n/use-language';
 
-/** The width that the label keeps between the edge of a narrow photo and the centre of the viewport. */
+/** The width that the label needs at the regular text size. It overhangs a photo that is too narrow for it. */
 const LABEL_WIDTH = 140;
 
 /** The props of both layouts. `bounds` describes one viewport, which both photos fit and `zoom` applies to. */
@@ -41,7 +41,9 @@ export function ComparedPhoto({
   const timePointName = t(`terms.timePoint.${record.timePoint}`);
   const halfWidth = viewportSize.width / 2;
   const photoMargin = fitImageInFrame(photo, viewportSize, 'contain').x;
-  const labelInset = spacing.sm + clamp(halfWidth - LABEL_WIDTH, 0, photoMargin);
+  const labelWidth = LABEL_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_COMPACT_FONT_SCALE);
+  const visibleWidth = visibleHalf ? halfWidth : viewportSize.width;
+  const labelInset = spacing.sm + clamp(visibleWidth - labelWidth, 0, photoMargin);
   return (
     <View style={viewportSize}>
       <ZoomablePhoto
