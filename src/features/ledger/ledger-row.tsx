@@ -9,6 +9,7 @@ import { Icon } from '@/components/icon';
 import { SeverityBars } from '@/components/severity-bars';
 import { radius, spacing, useColors, useIsLargeText } from '@/components/theme';
 import { Touchable } from '@/components/touchable';
+import { useIsNarrow } from '@/components/use-is-narrow';
 import { getRecordDate } from '@/domain/condition-record';
 import { Thumbnail } from '@/features/photo-display/thumbnail';
 import { formatDate, formatYen } from '@/i18n/formatters';
@@ -36,6 +37,7 @@ export function LedgerRow({ entry, isFirst, isLast, isSelected, ...handlers }: L
   const { t } = useTranslation();
   const colors = useColors();
   const isLargeText = useIsLargeText();
+  const isAmountBelow = useIsNarrow() || isLargeText;
   const { record, room } = entry;
   const title = getRecordTitle(t, record);
   const details = useDetails(entry);
@@ -85,9 +87,9 @@ export function LedgerRow({ entry, isFirst, isLast, isSelected, ...handlers }: L
           <AppText variant="caption" color="textSecondary">
             {joinLabels(t, details)}
           </AppText>
-          {isLargeText && amountText}
+          {isAmountBelow && amountText}
         </View>
-        {!isLargeText && amountText}
+        {!isAmountBelow && amountText}
       </Touchable>
     </View>
   );
