@@ -50,12 +50,24 @@ export function DeleteResidenceSheet({
       title={t('residence.delete')}
       onClose={onClose}
       footer={
-        <Button
-          label={t('residence.deleteAction')}
-          variant="danger"
-          isDisabled={!isSameResidenceName(typedName, residence.name)}
-          onPress={deleteResidence}
-        />
+        <>
+          {/* In the footer, so that the keyboard cannot push the field out of view. */}
+          <TextField
+            label={t('residence.confirmName')}
+            value={typedName}
+            placeholder={residence.name}
+            errorMessage={errorMessage}
+            autoCapitalize="none"
+            returnKeyType="done"
+            onChangeText={setTypedName}
+          />
+          <Button
+            label={t('residence.deleteAction')}
+            variant="danger"
+            isDisabled={!isSameResidenceName(typedName, residence.name)}
+            onPress={deleteResidence}
+          />
+        </>
       }
     >
       <Banner
@@ -67,15 +79,6 @@ export function DeleteResidenceSheet({
           records: t('common.recordCount', { count: counts.recordCount }),
           photos: t('common.photoCount', { count: counts.photoCount }),
         })}
-      />
-      <TextField
-        label={t('residence.confirmName')}
-        value={typedName}
-        placeholder={residence.name}
-        errorMessage={errorMessage}
-        autoCapitalize="none"
-        returnKeyType="done"
-        onChangeText={setTypedName}
       />
     </Sheet>
   );
