@@ -42,6 +42,7 @@ export function Banner({
           role={isError ? 'alert' : undefined}
           variant="bodyStrong"
           color={isError ? 'danger' : 'text'}
+          style={onDismiss && styles.dismissibleTitle}
         >
           {title}
         </AppText>
@@ -77,5 +78,7 @@ const styles = StyleSheet.create({
   banner: { flexDirection: 'row', alignItems: 'flex-start' },
   content: { flex: 1, gap: 2 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.sm },
-  dismissButton: { margin: -6 },
+  // Only the title makes room for the button, so that the message keeps the full width.
+  dismissibleTitle: { paddingRight: spacing.xl + spacing.xs },
+  dismissButton: { position: 'absolute', top: 10, right: 10 },
 });

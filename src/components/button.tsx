@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'r
 
 import { AppText } from './app-text';
 import { Icon } from './icon';
-import { radius, sizes, spacing, useColors, type ColorName } from './theme';
+import { radius, sizes, spacing, useColors, useIsLargeText, type ColorName } from './theme';
 import { Touchable } from './touchable';
 
 const VARIANT_COLORS = {
@@ -18,6 +18,7 @@ type ButtonProps = {
   label: string;
   onPress(): void;
   variant?: keyof typeof VARIANT_COLORS;
+  /** Omitted when the text is large, which leaves the whole width to the label. */
   icon?: LucideIcon;
   /** A pill as wide as its label, for an action inside a card. */
   isCompact?: boolean;
@@ -40,6 +41,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const { background, foreground } = VARIANT_COLORS[variant];
   return (
     <Touchable
@@ -59,7 +61,7 @@ export function Button({
       {isBusy ? (
         <ActivityIndicator aria-hidden color={colors[foreground]} />
       ) : (
-        icon && <Icon icon={icon} color={foreground} size={isCompact ? 16 : sizes.icon} />
+        icon && !isLargeText && <Icon icon={icon} color={foreground} size={isCompact ? 16 : sizes.icon} />
       )}
       <AppText variant={isCompact ? 'label' : 'button'} color={foreground} isCentered style={styles.label}>
         {label}

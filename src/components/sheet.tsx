@@ -97,11 +97,11 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactEl
             <ScrollView
               keyboardShouldPersistTaps="handled"
               alwaysBounceVertical={false}
-              contentContainerStyle={styles.content}
+              contentContainerStyle={[styles.content, footer ? styles.contentAboveFooter : null]}
             >
               {children}
             </ScrollView>
-            {footer ? <View style={styles.content}>{footer}</View> : null}
+            {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
           </Animated.View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
@@ -125,4 +125,6 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  contentAboveFooter: { paddingBottom: spacing.xs },
+  footer: { paddingTop: spacing.sm },
 });

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { ScreenFooter } from '@/components/screen-footer';
-import { spacing, useIsLargeText } from '@/components/theme';
+import { spacing } from '@/components/theme';
 import { useAnnouncement } from '@/components/use-announcement';
 
 import { MoveRecordsSheet } from './move-records-sheet';
@@ -23,7 +23,6 @@ export function RecordSelectionBar(props: RecordSelectionBarProps): ReactElement
 
 function ActiveSelectionBar({ selection, residenceId }: RecordSelectionBarProps): ReactElement {
   const { t } = useTranslation();
-  const isLargeText = useIsLargeText();
   const [isMoveSheetOpen, setIsMoveSheetOpen] = useState(false);
   const { moveSelectedRecords, deleteSelectedRecords } = useSelectionActions(selection);
   const count = selection.selectedIds.size;
@@ -41,7 +40,7 @@ function ActiveSelectionBar({ selection, residenceId }: RecordSelectionBarProps)
       <View style={styles.row}>
         <Button
           label={t('common.delete')}
-          icon={isLargeText ? undefined : Trash}
+          icon={Trash}
           variant="danger"
           isDisabled={count === 0}
           onPress={() => void deleteSelectedRecords()}
@@ -49,7 +48,7 @@ function ActiveSelectionBar({ selection, residenceId }: RecordSelectionBarProps)
         />
         <Button
           label={t('recordSelection.move')}
-          icon={isLargeText ? undefined : FolderInput}
+          icon={FolderInput}
           isDisabled={count === 0}
           onPress={() => setIsMoveSheetOpen(true)}
           style={styles.action}
