@@ -78,6 +78,8 @@ export function EditableMarker({
           aria-checked={isSelected}
           accessibilityActions={[{ name: 'activate' }]}
           onAccessibilityAction={onSelect}
+          // VoiceOver's double tap calls this instead of the `activate` action.
+          onAccessibilityTap={onSelect}
           style={[styles.positioned, circleStyle]}
         >
           <MarkerStroke strokeWidth={MARKER_STROKE_WIDTH} />
