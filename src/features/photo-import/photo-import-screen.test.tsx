@@ -5,6 +5,7 @@ import { listRecords } from '@/database/records';
 
 import { addResidence } from '../../../test/helpers/builders';
 import { createJpeg } from '../../../test/helpers/jpeg';
+import { pressButton } from '../../../test/helpers/press-button';
 import { advanceTime, answerDialog, renderApp, restartApp } from '../../../test/helpers/render-app';
 import { createTestServices } from '../../../test/helpers/test-services';
 
@@ -14,10 +15,6 @@ const createLibraryPhoto = (takenAt) => ({
 });
 const createMoveInPhotos = (count) =>
   Array.from({ length: count }, (_, index) => createLibraryPhoto(`2023-03-28T10:0${index}:00`));
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function openImport(libraryPhotos, prepareDevice = () => {}) {
   const { device, services } = await createTestServices();

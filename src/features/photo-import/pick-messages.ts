@@ -6,7 +6,7 @@ const MAX_LISTED_NAME_COUNT = 5;
 
 export type PickProblem = { title: string; message: string; isPermissionDenied: boolean };
 
-type PickResult = Awaited<ReturnType<typeof pickPhotosIntoDraft>>;
+export type PickResult = Awaited<ReturnType<typeof pickPhotosIntoDraft>>;
 
 /** Returns null when every chosen photo was added, or the user cancelled. */
 export function getPickProblemMessage(t: TFunction, result: PickResult): PickProblem | null {
