@@ -45,6 +45,21 @@ test('a room card reads as one sentence and opens its room', async () => {
   expect(screen).toHavePathname(`/room/${rooms.kitchen.id}`);
 });
 
+test.each([
+  [/^Kitchen, /, 'Back'],
+  ['Add a record to Kitchen', 'Close'],
+])('a double tap on %s opens one screen', async (buttonName, exitButtonName) => {
+  await renderApp(await createResidenceFixture());
+  const button = screen.getByRole('button', { name: buttonName });
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await screen.findByRole('button', { name: exitButtonName });
+  await pressButton(exitButtonName);
+
+  expect(screen).toHavePathname('/');
+});
+
 test('the + of a card fills in its room and the selected time point', async () => {
   const { device, rooms } = await createResidenceFixture({ selectedTimePoint: 'preMoveOut' });
   await renderApp({ device });
