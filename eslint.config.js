@@ -162,6 +162,7 @@ module.exports = defineConfig([
               allowTypeImports: true,
               message: 'Import icons singly: the root module adds 2 MB.',
             },
+            { name: 'zod', message: 'Import zod/v3: the root module and its locales add 0.5 MB.' },
           ],
           patterns: [{ group: ['@/services/expo/*'], message: 'Only an entry point imports an adapter.' }],
         },

@@ -1,5 +1,5 @@
 import { err, ok, Result } from 'neverthrow';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { MAX_CLAIM_AMOUNT_YEN } from '@/domain/claim-amount';
 import { SEVERITIES, SYMPTOMS } from '@/domain/condition-record';
@@ -30,10 +30,12 @@ export type ManifestError =
   | { type: 'invalidManifest'; path: string };
 
 const idSchema = z.string().regex(/^[\w.:-]{1,100}$/);
-const timestampSchema = z.iso.datetime();
-const localDateSchema = z.iso.date();
+const integerSchema = z.number().int().safe();
+const fractionSchema = z.number().finite();
+const timestampSchema = z.string().datetime();
+const localDateSchema = z.string().date();
 // The length excludes the `Z` suffix, which `local` still accepts.
-const localDateTimeSchema = z.iso.datetime({ local: true, precision: 0 }).length(19);
+const localDateTimeSchema = z.string().datetime({ local: true, precision: 0 }).length(19);
 
 // Text lengths and the photo count of a record are editor rules. The database has no such limits, nor has a backup.
 const residenceSchema = z.object({
@@ -50,7 +52,7 @@ const roomSchema = z.object({
   residenceId: idSchema,
   name: z.string().min(1).nullable(),
   kind: z.enum(ROOM_KINDS),
-  sortOrder: z.int32(),
+  sortOrder: integerSchema,
 });
 
 const recordSchema = z.object({
@@ -62,7 +64,7 @@ const recordSchema = z.object({
   symptom: z.enum(SYMPTOMS).nullable(),
   severity: z.enum(SEVERITIES).nullable(),
   memo: z.string(),
-  claimAmountYen: z.int().min(0).max(MAX_CLAIM_AMOUNT_YEN).nullable(),
+  claimAmountYen: integerSchema.min(0).max(MAX_CLAIM_AMOUNT_YEN).nullable(),
   claimItemName: z.string().nullable(),
   billedOn: localDateSchema.nullable(),
   createdAt: timestampSchema,
@@ -73,19 +75,19 @@ const photoSchema = z.object({
   id: idSchema,
   recordId: idSchema,
   fileUri: z.string().regex(PHOTO_FILE_URI_PATTERN),
-  width: z.int32().positive(),
-  height: z.int32().positive(),
+  width: integerSchema.positive(),
+  height: integerSchema.positive(),
   takenAt: localDateTimeSchema.nullable(),
-  utcOffsetMinutes: z.int32().nullable(),
+  utcOffsetMinutes: integerSchema.nullable(),
   captureSource: z.enum(CAPTURE_SOURCES),
   importedAt: timestampSchema,
-  markers: z.array(z.object({ x: z.number(), y: z.number(), radius: z.number().nonnegative() })),
-  sortOrder: z.int32(),
+  markers: z.array(z.object({ x: fractionSchema, y: fractionSchema, radius: fractionSchema.nonnegative() })),
+  sortOrder: integerSchema,
   referencePhotoId: idSchema.nullable(),
   isRetakeSkipped: z.boolean(),
 });
 
-const headerSchema = z.object({ format: z.literal(FORMAT_NAME), formatVersion: z.int() });
+const headerSchema = z.object({ format: z.literal(FORMAT_NAME), formatVersion: integerSchema });
 
 const manifestSchema: z.ZodType<Manifest> = headerSchema.extend({
   formatVersion: z.literal(FORMAT_VERSION),
@@ -119,10 +121,15 @@ export function parseManifest(text: string): Result<Manifest, ManifestError> {
 }
 
 function toManifestError({ issues }: z.ZodError): ManifestError {
-  if (issues.some(({ code, path }) => code === 'invalid_format' && path.at(-1) === 'fileUri')) {
+  if (issues.some(({ code, path }) => code === 'invalid_string' && path.at(-1) === 'fileUri')) {
     return { type: 'unsafePath' };
   }
-  return { type: 'invalidManifest', path: z.core.toDotPath(issues[0]?.path ?? []) };
+  return { type: 'invalidManifest', path: formatPath(issues[0]?.path ?? []) };
+}
+
+function formatPath(keys: (string | number)[]): string {
+  const segments = keys.map((key) => (typeof key === 'number' ? `[${key}]` : `.${key}`));
+  return segments.join('').replace(/^\./, '');
 }
 
 function findDuplicateKey({ residences, rooms, records, recordLinks, photos }: DataSet): string | null {

@@ -1,5 +1,5 @@
 import { err, ok, Result } from 'neverthrow';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { parseClaimAmount, sumClaimAmounts } from './claim-amount';
 import {
@@ -24,7 +24,7 @@ const billLineSchema = recordTextsSchema.extend({
 export type BillLine = z.infer<typeof billLineSchema>;
 
 /** The values of bill entry, which may be invalid. The pages are the photos of the stored draft. */
-const billFormSchema = z.object({ billedOn: z.iso.date().nullable(), lines: z.array(billLineSchema) });
+const billFormSchema = z.object({ billedOn: z.string().date().nullable(), lines: z.array(billLineSchema) });
 export type BillForm = z.infer<typeof billFormSchema>;
 
 type ParsedBillLine = ParsedRecordTexts & Pick<BillLine, 'id' | 'roomId' | 'roomPart' | 'earlierRecordIds'>;

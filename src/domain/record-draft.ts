@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { createBlankRecord, type ConditionRecord, type RecordLocation } from './condition-record';
 import type { RecordEditorTarget } from './draft-key';

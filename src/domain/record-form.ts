@@ -1,5 +1,5 @@
 import { err, type Result } from 'neverthrow';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { MAX_PHOTOS_PER_RECORD, SEVERITIES, SYMPTOMS, type ConditionRecord } from './condition-record';
 import type { PhotoContent } from './photo';
@@ -14,7 +14,7 @@ export const recordFormSchema = recordTextsSchema.extend({
   roomPart: z.enum(ROOM_PARTS).nullable(),
   symptom: z.enum(SYMPTOMS).nullable(),
   severity: z.enum(SEVERITIES).nullable(),
-  billedOn: z.iso.date().nullable(),
+  billedOn: z.string().date().nullable(),
   earlierRecordIds: z.array(z.string()),
   /** Saved photos that are deleted when the form is saved. */
   removedPhotoIds: z.array(z.string()),

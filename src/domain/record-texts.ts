@@ -1,5 +1,5 @@
 import { err, ok, type Result } from 'neverthrow';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { parseClaimAmount, type ClaimAmountError } from './claim-amount';
 import { MAX_CLAIM_ITEM_NAME_LENGTH, MAX_MEMO_LENGTH, type ConditionRecord } from './condition-record';
