@@ -45,6 +45,11 @@ export function SegmentedControl<Value extends string>({
   const [layouts, setLayouts] = useState<Partial<Record<Value, LayoutRectangle>>>({});
   const thumbLayout = value === null ? undefined : layouts[value];
 
+  function storeLayout(segmentValue: Value, layout: LayoutRectangle): void {
+    // A covered screen can report an empty layout, from which the thumb would animate back.
+    if (layout.width > 0) setLayouts((previous) => ({ ...previous, [segmentValue]: layout }));
+  }
+
   function selectValue(selectedValue: Value): void {
     haptics.playHaptic('selection');
     onChange(selectedValue);
@@ -67,9 +72,7 @@ export function SegmentedControl<Value extends string>({
             aria-checked={isSelected}
             hitSlop={{ top: TRACK_PADDING, bottom: TRACK_PADDING }}
             onPress={() => selectValue(segment.value)}
-            onLayout={({ nativeEvent: { layout } }) =>
-              setLayouts((previous) => ({ ...previous, [segment.value]: layout }))
-            }
+            onLayout={({ nativeEvent }) => storeLayout(segment.value, nativeEvent.layout)}
             style={[styles.segment, isSelected && !thumbLayout && { backgroundColor: colors.segmentThumb }]}
           >
             {segment.leading}
