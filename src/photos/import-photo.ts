@@ -40,8 +40,7 @@ export function importPhoto(
   return services.photoFileMutex.runExclusive(() => importPhotoUnderMutex(services, source, addReference));
 }
 
-/** `importPhoto` for a caller that already holds `photoFileMutex`. */
-export async function importPhotoUnderMutex(
+async function importPhotoUnderMutex(
   services: PhotoServices,
   source: PhotoSource,
   addReference: AddReference,

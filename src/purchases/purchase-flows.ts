@@ -15,8 +15,6 @@ import {
 
 export type PurchaseOutcome = 'purchased' | 'restored' | 'pending' | 'notFound';
 
-export type PurchaseFlow = (services: PurchaseServices) => Promise<Result<PurchaseOutcome, PurchaseError>>;
-
 /** Opens the store's purchase sheet. Stores a success however late it arrives. */
 export async function purchasePdfExport(
   services: PurchaseServices,
