@@ -4,7 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { AlwaysDarkContext, darkColors, useColors, useIsDark } from '@/components/theme';
 import { useActiveResidence } from '@/features/data/use-active-residence';
-import { useLaunchTasks } from '@/features/startup/use-launch-tasks';
+import { useForegroundTasks } from '@/features/startup/use-foreground-tasks';
 import { useServices } from '@/services/services-context';
 
 import { ScreenErrorBoundary } from './screen-error-boundary';
@@ -28,7 +28,7 @@ export function RootStack(): ReactElement {
   const taskAnimation = useReducedMotion() ? 'fade' : 'fade_from_bottom';
   const hasResidence = useActiveResidence() !== null;
 
-  useLaunchTasks();
+  useForegroundTasks();
   useEffect(() => system.hideSplashScreen(), [system]);
 
   return (

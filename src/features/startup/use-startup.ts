@@ -1,45 +1,27 @@
-import type { QueryClient } from '@tanstack/react-query';
-import type { i18n as I18n } from 'i18next';
-import type { Result } from 'neverthrow';
 import { useEffect, useState } from 'react';
 
-import type { OpenDatabaseError } from '@/database/open-database';
-import { getSetting } from '@/database/settings';
-import { getDefaultLanguage } from '@/domain/language';
-import { createQueryClient, invalidateDatabaseQueries } from '@/features/data/query-client';
-import { createI18n } from '@/i18n/create-i18n';
 import type { DeviceServices } from '@/services/device-services';
-import type { Services } from '@/services/services';
 
-import { startServices } from './start-services';
+import { getAppProcess, type AppProcess, type StartResult } from './app-process';
 
-type Startup = {
-  i18n: I18n;
-  queryClient: QueryClient;
+type Startup = Pick<AppProcess, 'i18n' | 'queryClient'> & {
   /** Null until the first attempt has finished. */
-  result: Result<Services, OpenDatabaseError> | null;
+  result: StartResult | null;
   retry(): void;
 };
 
 export function useStartup(deviceServices: DeviceServices): Startup {
-  const [i18n] = useState(() => createI18n(getDefaultLanguage(deviceServices.system.getLanguageCode())));
-  const [queryClient] = useState(createQueryClient);
-  const [attemptCount, setAttemptCount] = useState(1);
-  const [result, setResult] = useState<Startup['result']>(null);
+  const { i18n, queryClient, start } = getAppProcess(deviceServices);
+  const [result, setResult] = useState<StartResult | null>(null);
 
   useEffect(() => {
-    async function startApp(): Promise<void> {
-      const started = await startServices(deviceServices, () => invalidateDatabaseQueries(queryClient));
-      if (started.isOk()) {
-        const language = getSetting(started.value.database, 'language');
-        if (language !== null) await i18n.changeLanguage(language);
-      } else {
-        deviceServices.system.hideSplashScreen();
-      }
-      setResult(started);
-    }
-    void startApp();
-  }, [deviceServices, i18n, queryClient, attemptCount]);
+    void start().then(setResult);
+  }, [start]);
 
-  return { i18n, queryClient, result, retry: () => setAttemptCount(attemptCount + 1) };
+  useEffect(() => {
+    // After a success, the navigator hides it once the first screen is mounted.
+    if (result?.isErr()) deviceServices.system.hideSplashScreen();
+  }, [deviceServices, result]);
+
+  return { i18n, queryClient, result, retry: () => void start().then(setResult) };
 }
