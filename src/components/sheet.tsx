@@ -36,7 +36,8 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactEl
     .onUpdate(({ translationY }) => offsetY.set(Math.max(0, translationY)))
     .onEnd(({ translationY }) => {
       if (translationY > CLOSING_DRAG_DISTANCE) scheduleOnRN(onClose);
-      else offsetY.set(withTiming(0, { duration: MOTION_DURATION_MS }));
+      // The sheet stays mounted when `onClose` asks first and the user declines.
+      offsetY.set(withTiming(0, { duration: MOTION_DURATION_MS }));
     });
 
   useEffect(() => offsetY.set(withTiming(0, { duration: MOTION_DURATION_MS })), [offsetY]);

@@ -20,3 +20,15 @@ export function useConfirmation(): (confirmation: Confirmation) => Promise<boole
     return isConfirmed === true;
   };
 }
+
+/** `useConfirmation` for leaving a form whose changes are not stored. */
+export function useDiscardConfirmation(): () => Promise<boolean> {
+  const { t } = useTranslation();
+  const askConfirmation = useConfirmation();
+  return () =>
+    askConfirmation({
+      title: t('common.discardChanges'),
+      confirmLabel: t('common.discard'),
+      cancelLabel: t('common.keepEditing'),
+    });
+}

@@ -2,6 +2,7 @@ import type { Result } from 'neverthrow';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useDiscardConfirmation } from '@/components/use-confirmation';
 import { useFeedback } from '@/components/use-feedback';
 import type { DatabaseError } from '@/database/transaction';
 import type { TextError } from '@/domain/text';
@@ -11,6 +12,8 @@ type NameForm = {
   /** Props for the `TextField`. */
   nameField: { value: string; errorMessage: string | null; onChangeText(text: string): void };
   submitName(): void;
+  /** Calls `close`, after asking when the name was changed. */
+  requestClose(close: () => void): Promise<void>;
 };
 
 /** State of a form that stores one name. After `saveName` succeeds, further submissions are ignored. */
@@ -20,6 +23,7 @@ export function useNameForm(
 ): NameForm {
   const { t } = useTranslation();
   const { showSaveError } = useFeedback();
+  const confirmDiscard = useDiscardConfirmation();
   const [typedName, setTypedName] = useState(initialName);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const isSavedRef = useRef(false);
@@ -43,5 +47,13 @@ export function useNameForm(
     isSavedRef.current = saveName(typedName).orTee(showError).isOk();
   }
 
-  return { nameField: { value: typedName, errorMessage, onChangeText: changeName }, submitName };
+  async function requestClose(close: () => void): Promise<void> {
+    if (typedName.trim() === initialName || (await confirmDiscard())) close();
+  }
+
+  return {
+    nameField: { value: typedName, errorMessage, onChangeText: changeName },
+    submitName,
+    requestClose,
+  };
 }

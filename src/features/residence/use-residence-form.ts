@@ -4,7 +4,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { navigateBack } from '@/components/navigate-back';
-import { useConfirmation } from '@/components/use-confirmation';
+import { useDiscardConfirmation } from '@/components/use-confirmation';
 import { useFeedback } from '@/components/use-feedback';
 import type { Residence } from '@/domain/residence';
 import { areTenancyDatesOrdered, parseResidenceName, type ResidenceFields } from '@/domain/residence-fields';
@@ -31,7 +31,7 @@ export function useResidenceForm(residence: Residence | null): ResidenceForm {
   const { t } = useTranslation();
   const services = useServices();
   const navigation = useNavigation();
-  const askConfirmation = useConfirmation();
+  const confirmDiscard = useDiscardConfirmation();
   const { showSuccess, showSaveError } = useFeedback();
   const { name, moveInDate, moveOutDate } = residence ?? BLANK_FIELDS;
   const [fields, setFields] = useState<ResidenceFields>({ name, moveInDate, moveOutDate });
@@ -43,13 +43,7 @@ export function useResidenceForm(residence: Residence | null): ResidenceForm {
     fields.name.trim() !== name || fields.moveInDate !== moveInDate || fields.moveOutDate !== moveOutDate;
 
   usePreventRemove(hasChanges, async ({ data }) => {
-    const canLeave =
-      isClosedRef.current ||
-      (await askConfirmation({
-        title: t('residence.discardTitle'),
-        confirmLabel: t('common.discard'),
-        cancelLabel: t('common.keepEditing'),
-      }));
+    const canLeave = isClosedRef.current || (await confirmDiscard());
     if (canLeave) navigation.dispatch(data.action);
   });
 

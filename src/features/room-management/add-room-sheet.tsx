@@ -30,7 +30,7 @@ export function AddRoomSheet({ residenceId, existingRooms, onClose }: AddRoomShe
     kindName,
     existingRooms.map((room) => getRoomName(t, room)),
   );
-  const { nameField, submitName } = useNameForm('', (typedName) =>
+  const { nameField, submitName, requestClose } = useNameForm('', (typedName) =>
     parseOptionalText(typedName, MAX_ROOM_NAME_LENGTH)
       .map((name) => (name === '' ? defaultName : name))
       .andThen((name) => addRoom(services, { residenceId, kind, name: name === kindName ? null : name }))
@@ -43,7 +43,7 @@ export function AddRoomSheet({ residenceId, existingRooms, onClose }: AddRoomShe
   return (
     <Sheet
       title={t('roomManagement.add')}
-      onClose={onClose}
+      onClose={() => requestClose(onClose)}
       footer={<Button label={t('roomManagement.addAction')} onPress={submitName} />}
     >
       <TextField

@@ -97,3 +97,14 @@ test('a room with records is kept, with the reason', async () => {
 
   expect(device.dialogs.shownDialogs).toMatchObject([{ title: 'Move or delete its records first' }]);
 });
+
+test('closing the sheet asks before it discards a typed name', async () => {
+  const { device } = await renderRooms();
+  await pressButton('Add a room');
+  fireEvent.changeText(screen.getByLabelText('Room name'), 'Hallway');
+
+  await pressButton('Close');
+  await answerDialog(device, 'Keep editing');
+
+  expect(screen.getByLabelText('Room name')).toHaveDisplayValue('Hallway');
+});

@@ -25,7 +25,7 @@ export function RoomNameSheet({ room, onClose, onDelete }: RoomNameSheetProps): 
   const services = useServices();
   // The kind's own name is stored as null, so that it keeps following the app's language.
   const kindName = getRoomName(t, { kind: room.kind, name: null });
-  const { nameField, submitName } = useNameForm(getRoomName(t, room), (typedName) =>
+  const { nameField, submitName, requestClose } = useNameForm(getRoomName(t, room), (typedName) =>
     parseRequiredText(typedName, MAX_ROOM_NAME_LENGTH)
       .andThen((name) => renameRoom(services, room.id, name === kindName ? null : name))
       .andTee(() => onClose()),
@@ -34,7 +34,7 @@ export function RoomNameSheet({ room, onClose, onDelete }: RoomNameSheetProps): 
   return (
     <Sheet
       title={t('roomManagement.rename')}
-      onClose={onClose}
+      onClose={() => requestClose(onClose)}
       footer={
         <>
           <Button label={t('common.save')} onPress={submitName} />

@@ -17,7 +17,6 @@ export const residenceStrings = defineStrings({
     defaultRoomsHint: 'It starts with eight rooms, which you can change afterwards.',
     movedIn: 'From {{date}}',
     saved: 'Residence saved',
-    discardTitle: 'Discard your changes?',
     delete: 'Delete residence',
     deleteWarning: 'This cannot be undone',
     deleteContents:
@@ -43,7 +42,6 @@ export const residenceStrings = defineStrings({
     defaultRoomsHint: '8つの部屋を用意します（あとから変更できます）。',
     movedIn: '{{date}} 入居',
     saved: '住まいを保存しました',
-    discardTitle: '変更を破棄しますか？',
     delete: '住まいを削除',
     deleteWarning: 'この操作は取り消せません',
     deleteContents:
