@@ -67,7 +67,7 @@ const config: ExpoConfig = {
   },
 
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-iap',
     ['expo-localization', { supportedLocales: ['en', 'ja'] }],
     [
