@@ -1,12 +1,11 @@
 // Faults that similar apps shipped. docs/photo-lifecycle.md lists their sources.
 import { shareBackup } from '@/backup/export-backup';
-import { deleteStaleWorkDirectories } from '@/backup/work-directory';
+import { runLaunchTasks } from '@/features/startup/run-launch-tasks';
 import { MS_PER_DAY } from '@/domain/date-time';
 import type { Photo } from '@/domain/photo';
 import { listRecords } from '@/database/records';
 import { assignImportPhotos, pickImportPhotos } from '@/features/photo-import/import-draft';
 import { isPhotoFileIntact } from '@/photos/photo-files';
-import { removeExpiredExports } from '@/services/export-files';
 
 import {
   createBackupFile,
@@ -92,8 +91,7 @@ test('bcr-gui 209: a shared file is still readable after a restart, almost a day
   await shareBackup(services, createBackupOptions());
 
   device.system.advanceTime(0.9 * MS_PER_DAY);
-  deleteStaleWorkDirectories(services.fileStorage);
-  removeExpiredExports(services);
+  runLaunchTasks(services);
 
   expect(device.shareSheet.sharedFiles.map(({ uri }) => device.fileStorage.exists(uri))).toEqual([true]);
 });

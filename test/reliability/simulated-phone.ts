@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { sql } from 'drizzle-orm';
 
-import { deleteStaleWorkDirectories } from '@/backup/work-directory';
+import { runLaunchTasks } from '@/features/startup/run-launch-tasks';
 import { startServices } from '@/features/startup/start-services';
 import { retryPendingCaptures } from '@/photos/capture-queue';
 import { processPendingFileDeletions } from '@/photos/file-cleanup';
@@ -149,7 +149,7 @@ async function launchApp(device: FakeDevice, injector: FaultInjector): Promise<S
   )._unsafeUnwrap();
   injector.instrumentCommits(services.database);
   ignoreQueueRejections(services);
-  deleteStaleWorkDirectories(services.fileStorage);
+  runLaunchTasks(services);
   await resumeQueues(services);
   return services;
 }
