@@ -145,7 +145,7 @@ describe.each(LANGUAGES)('the demo report in %s', (language) => {
   });
 
   test('fits the cover on one page', () => {
-    expect(report.pages[1]?.text).toMatch(/^(同じ箇所の比較|Thesamespotscompared)/);
+    expect(report.pages[1]?.text).toMatch(/^(同じ場所の比較|Thesamespotscompared)/);
   });
 
   test('has the residence name in its title', () => {

@@ -11,6 +11,7 @@ import { ScreenHeader } from '@/components/screen-header';
 import { SegmentedControl } from '@/components/segmented-control';
 import { spacing } from '@/components/theme';
 import { LANGUAGES } from '@/domain/language';
+import { LANGUAGE_NAMES } from '@/i18n/language-names';
 import { useLanguage } from '@/i18n/use-language';
 
 const SECTIONS = [
@@ -40,7 +41,7 @@ export function PrivacyPolicyScreen(): ReactElement {
               label={t('privacyPolicy.title')}
               segments={LANGUAGES.map((language) => ({
                 value: language,
-                label: t(`privacyPolicy.languageName.${language}`),
+                label: LANGUAGE_NAMES[language],
               }))}
               value={policyLanguage}
               onChange={setPolicyLanguage}

@@ -42,10 +42,10 @@ test('a cleanup that fails again says so and stays pending', async () => {
   expect(screen.getByText('1 pending')).toBeOnTheScreen();
 });
 
-test('Restore purchases reports that there is none', async () => {
+test('Restore purchase reports that there is none', async () => {
   const { device } = await renderApp({ ...(await createResidenceFixture()), url: '/settings' });
 
-  await pressButton('Restore purchases');
+  await pressButton('Restore purchase');
 
   await waitFor(() => expect(device.toaster.toasts).toMatchObject([{ title: 'No purchase found' }]));
 });

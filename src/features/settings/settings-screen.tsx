@@ -21,7 +21,7 @@ import { BackupRows } from '@/features/backup/backup-rows';
 import { useDatabaseQuery } from '@/features/data/use-database-query';
 import { routes } from '@/features/navigation/routes';
 import { StoreRequestStatus } from '@/features/purchase/store-request-status';
-import { useRestorePurchases } from '@/features/purchase/use-restore-purchases';
+import { useStoreRequest } from '@/features/purchase/use-store-request';
 import { ResidenceList } from '@/features/residence/residence-list';
 import { joinLabels } from '@/i18n/labels';
 import { useServices } from '@/services/services-context';
@@ -38,7 +38,7 @@ const ABOUT_ROWS = [
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const { system } = useServices();
-  const { restorePurchases, isRestoring, request } = useRestorePurchases();
+  const request = useStoreRequest();
   const pendingCleanupCount = useDatabaseQuery(['failedFileDeletionCount'], ({ database }) =>
     countFailedFileDeletions(database),
   );
@@ -62,9 +62,9 @@ export function SettingsScreen(): ReactElement {
           <ListRow
             type="action"
             icon={ShoppingBag}
-            label={t('settings.restorePurchases')}
-            isBusy={isRestoring}
-            onPress={restorePurchases}
+            label={t('purchase.restore')}
+            isBusy={request.activeAction !== null}
+            onPress={() => request.startRequest('restore')}
           />
         </ListGroup>
         <StoreRequestStatus request={request} />

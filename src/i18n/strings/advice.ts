@@ -33,7 +33,7 @@ export const adviceStrings = defineStrings({
       amounts: 'Amounts are your own notes. The app adds them up, and never says what is owed or by whom.',
       times:
         'Capture times come from your phone’s clock or from the photo file. The app does not certify them.',
-      storage: 'Your records are kept on this phone. Save a backup so that they outlive it.',
+      storage: 'Your records are kept on this phone. Save a backup in case it is lost or replaced.',
     },
   },
   ja: {

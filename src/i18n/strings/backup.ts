@@ -192,7 +192,7 @@ export const backupStrings = defineStrings({
     row: {
       neverSaved: 'まだ保存していません',
       lastSaved: '前回 {{date}}',
-      newRecordCount_other: '未保存 {{count}}件',
+      newRecordCount_other: '新規 {{count}}件',
     },
     reminder: {
       timePointCompleted: '{{timePoint}}の記録がそろいました',

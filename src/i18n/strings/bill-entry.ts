@@ -87,7 +87,7 @@ export const billEntryStrings = defineStrings({
       title: '請求書を保存しました',
       message: '明細は記録一覧から編集できます。',
       next: '次にできること',
-      report: 'PDFレポートを作る',
+      report: 'PDFを作成',
       reportDescription: '明細と写真を並べた資料',
       advice: '相談窓口',
       adviceDescription: '電話で相談できる公的な窓口',

@@ -48,7 +48,7 @@ export const boardStrings = defineStrings({
       complete: 'すべての部屋に記録があります',
       retakesLeft_other: '同じ構図で撮る写真が あと{{count}}枚',
       retakesSkipped_other: 'スキップした写真が{{count}}枚あります',
-      noBill: '請求の項目を、これまでの写真と関連づけられます。',
+      noBill: '請求の項目を、これまでの写真と関連付けられます。',
     },
     action: {
       startCapture: 'すべての部屋を撮影',

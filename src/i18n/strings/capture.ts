@@ -26,7 +26,7 @@ export const captureStrings = defineStrings({
     retakeSaved: 'Retake saved',
     opacity: { label: 'Opacity of the move-in photo', step: 'Change opacity', value: '{{percent}}%' },
     hint: {
-      start: 'One wide shot, then any marks',
+      start: 'One wide shot, then any damage',
       symptom: 'The next shot becomes its own record',
       closeUp: 'Move closer. This shot joins the last record',
       newDamage: 'Choose a part and a symptom, then shoot',
@@ -158,7 +158,7 @@ export const captureStrings = defineStrings({
       capacity_other: 'あと{{count}}枚追加できます',
       limit: {
         title: '写真の枚数が上限に達しました',
-        message: '撮った写真はすべて残っています。「完了」を押すか、直前の1枚を取り消してください。',
+        message: '撮った写真はすべて残っています。「完了」をタップするか、直前の1枚を取り消してください。',
       },
     },
     denied: {
@@ -190,7 +190,8 @@ export const captureStrings = defineStrings({
     },
     unsaved: {
       title_other: '保存待ちの写真が{{count}}枚あります',
-      message: '端末の空き容量が足りない可能性があります。写真は残っています。空きを増やすと保存できます。',
+      message:
+        '端末の空き容量が足りない可能性があります。写真は残っています。空き容量を増やすと保存できます。',
     },
     unreadable: {
       title_other: '処理できない写真が{{count}}枚あります',

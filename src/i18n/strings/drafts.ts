@@ -59,7 +59,7 @@ export const draftsStrings = defineStrings({
       title: '下書きを破棄しますか？',
       message: '保存済みの記録は変わりません。',
       cameraWarning_other:
-        '破棄すると、ここで撮った写真{{count}}枚も削除されます。端末のライブラリには残っていません。',
+        '破棄すると、ここで撮った写真{{count}}枚も削除されます。写真ライブラリには残っていません。',
     },
     card: {
       newRecord: '記録の下書きを続ける',
@@ -81,7 +81,7 @@ export const draftsStrings = defineStrings({
       replaceAction: '差し替える',
       removeAction: '削除',
       deleteTitle: 'この写真を削除しますか？',
-      deleteMessage: 'ここで撮った写真は、端末のライブラリには残っていません。',
+      deleteMessage: 'ここで撮った写真は、写真ライブラリには残っていません。',
     },
   },
 });

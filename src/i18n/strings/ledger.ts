@@ -36,7 +36,7 @@ export const ledgerStrings = defineStrings({
     noAmounts: 'なし',
     linkedCount_other: '関連する記録 {{count}}件',
     empty: {
-      title: '記録はまだありません',
+      title: 'まだ記録がありません',
       message: '追加した写真とメモが、\n時点と部屋ごとに並びます。',
       timePointMessage: '「{{timePoint}}」の記録がここに並びます。',
     },

@@ -78,7 +78,7 @@ export const photoImportStrings = defineStrings({
     discard: {
       action: '残りの写真を破棄',
       title: '振り分けていない写真を破棄しますか？',
-      message: '端末のライブラリにある写真は消えません。',
+      message: '写真ライブラリからは削除されません。',
     },
     stop: {
       title: '取り込みを中止しますか？',

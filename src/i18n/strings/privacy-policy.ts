@@ -4,13 +4,13 @@ export const privacyPolicyStrings = defineStrings({
   en: {
     title: 'Privacy policy',
     translationNote: 'This is a translation. The Japanese text is the original.',
-    languageName: { ja: '日本語', en: 'English' },
+
     summary:
       'Rental Photo Log keeps your records on your phone. It has no account, no advertising and no analytics, and it sends none of your records or photos to the developer or to anyone else.',
     section: {
       storedData: {
         title: 'What the app stores',
-        body: 'The names and dates of your residences, room names, records (memos, amounts and the like), photos with their capture times and markers, unsaved drafts, settings and whether you have bought the PDF export. All of it is stored in the app’s own area on this phone, and is used only to show your records and to make the PDFs and backups that you ask for.',
+        body: 'The names and dates of your residences, room names, records (memos, amounts and the like), photos with their capture times and circles, unsaved drafts, settings and whether you have bought the PDF export. All of it is stored in the app’s own area on this phone, and is used only to show your records and to make the PDFs and backups that you ask for.',
       },
       photos: {
         title: 'Camera and photos',
@@ -45,13 +45,13 @@ export const privacyPolicyStrings = defineStrings({
   ja: {
     title: 'プライバシーポリシー',
     translationNote: '日本語の文面が原文です。',
-    languageName: { ja: '日本語', en: 'English' },
+
     summary:
       '入退去フォトログ（以下「本アプリ」）は、記録をお使いの端末に保存します。アカウント登録、広告、利用状況の解析はなく、記録や写真を開発者や第三者に送信することはありません。',
     section: {
       storedData: {
         title: '保存する情報',
-        body: '住まいの名前と日付、部屋の名前、記録（メモ、金額など）、写真とその撮影日時・マーカー、保存前の下書き、設定、PDF出力の購入状態を保存します。これらは端末内の本アプリ専用の領域に保存され、記録の表示と、ご自身の操作によるPDFやバックアップの作成にのみ使われます。',
+        body: '住まいの名前と日付、部屋の名前、記録（メモ、金額など）、写真とその撮影日時・印、保存前の下書き、設定、PDF出力の購入状態を保存します。これらは端末内の本アプリ専用の領域に保存され、記録の表示と、ご自身の操作によるPDFやバックアップの作成にのみ使われます。',
       },
       photos: {
         title: 'カメラと写真',

@@ -41,7 +41,7 @@ export const recordEditorStrings = defineStrings({
     deleted: '記録を削除しました',
     deleteRecord: '記録を削除',
     deleteTitle: 'この記録を削除しますか？',
-    deleteMessage: 'メモとアプリ内の写真も削除されます。元には戻せません。',
+    deleteMessage: 'メモとアプリ内の写真も削除されます。この操作は取り消せません。',
     recordDeletedTitle: 'この記録は削除されています',
     recordDeletedMessage: '入力中の内容と追加した写真は残っています。保存すると新しい記録になります。',
     noContent: '写真を追加するか、メモを入力してください',

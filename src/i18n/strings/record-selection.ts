@@ -41,9 +41,9 @@ export const recordSelectionStrings = defineStrings({
     moved_other: '{{count}}件を移動しました',
     moveFailed: '移動できませんでした',
     deleteTitle_other: '{{count}}件の記録を削除しますか？',
-    deleteMessage: 'アプリ内の写真も削除されます。元に戻すことはできません。',
+    deleteMessage: 'アプリ内の写真も削除されます。この操作は取り消せません。',
     deleteLinkedMessage:
-      'アプリ内の写真も削除されます。関連する記録は残りますが、関連付けは解除されます。元に戻すことはできません。',
+      'アプリ内の写真も削除されます。関連する記録は残りますが、関連付けは解除されます。この操作は取り消せません。',
     deleted_other: '{{count}}件を削除しました',
   },
 });

@@ -14,7 +14,7 @@ export const reportStrings = defineStrings({
       undatedLibrary: 'Photo library',
     },
     cover: {
-      moveInDate: 'Moved in {{date}}',
+      moveInDate: 'Move-in {{date}}',
       moveOutDate: 'Move-out {{date}}',
       exportDate: 'Exported {{date}}',
       dateSeparator: ' / ',
@@ -67,9 +67,9 @@ export const reportStrings = defineStrings({
         '本書は入居者自身が「{{appName}}」で作成した記録です。法的助言や査定ではなく、返金や紛争の結果を保証するものでもありません。お困りの際は、貸主・管理会社・地域の相談窓口・専門家にご相談ください。',
     },
     comparison: {
-      title: '同じ箇所の比較',
+      title: '同じ場所の比較',
       noPhoto: '対応する写真は本書にありません',
-      sharedAmount: '{{spotCount}}箇所分の金額',
+      sharedAmount: '{{spotCount}}か所分の金額',
       amountShownAbove: '金額は前出のとおり',
     },
   },

@@ -42,7 +42,7 @@ export const roomManagementStrings = defineStrings({
     deleted: '部屋を削除しました',
     notEmptyTitle: '先に記録を移動または削除してください',
     notEmptyMessage: '「{{room}}」は、記録がなくなると削除できます。',
-    emptyTitle: '部屋がまだありません',
+    emptyTitle: 'まだ部屋がありません',
     emptyMessage: '部屋を追加すると、撮影を始められます。',
   },
 });

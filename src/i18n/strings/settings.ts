@@ -13,7 +13,7 @@ export const settingsStrings = defineStrings({
       failed: 'Some files could not be deleted',
     },
     language: 'Language',
-    restorePurchases: 'Restore purchases',
+
     advice: 'Where to get advice',
     privacyPolicy: 'Privacy policy',
     disclaimer: 'Disclaimer',
@@ -30,7 +30,7 @@ export const settingsStrings = defineStrings({
       failed: '一部を削除できませんでした',
     },
     language: '言語',
-    restorePurchases: '購入を復元',
+
     advice: '相談窓口',
     privacyPolicy: 'プライバシーポリシー',
     disclaimer: '免責事項',
