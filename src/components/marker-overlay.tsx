@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { fitImageInFrame, getMarkerCircle, type ContentFit, type Rectangle } from '@/domain/image-geometry';
+import { fitImageInFrame, type ContentFit, type Rectangle } from '@/domain/image-geometry';
+import { getCircleBounds, projectMarker } from '@/domain/marker-geometry';
 import type { PhotoMarker, Size } from '@/domain/photo';
 
 import { useColors } from './theme';
@@ -41,13 +42,7 @@ function MarkerRing({
   marker: PhotoMarker;
   imageRectangle: Rectangle;
 }): ReactElement {
-  const { cx, cy, r } = getMarkerCircle(marker, imageRectangle);
-  const bounds = {
-    left: imageRectangle.x + cx - r,
-    top: imageRectangle.y + cy - r,
-    width: 2 * r,
-    height: 2 * r,
-  };
+  const bounds = getCircleBounds(projectMarker(marker, imageRectangle));
   return (
     <View testID="marker" style={[styles.ring, bounds]}>
       <MarkerStroke strokeWidth={imageRectangle.width > THUMBNAIL_MAX_WIDTH ? 3 : 2} />

@@ -5,7 +5,7 @@ import { useServices } from '@/services/services-context';
 type Feedback = {
   showSuccess(title: string): void;
   showError(title: string): void;
-  /** Takes no message, so that it can be passed to `Result.mapErr` or `Result.orTee`. */
+  /** Takes no message, so that it can be passed to `Result.orTee`. */
   showSaveError(): void;
 };
 

@@ -1,13 +1,12 @@
 import { and, eq, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
 
-import type { RecordLink } from '@/domain/record-link';
 import type { SearchTerm } from '@/domain/record-search';
 import { TIME_POINTS } from '@/domain/time-point';
 import type { Database } from '@/services/database-driver';
 
 import { listRecordCountsWhere, type RecordCount } from './record-counts';
 import { matchRecordFilter, type RecordFilter } from './records';
-import { recordLinks, records, rooms } from './schema';
+import { records, rooms } from './schema';
 
 /** A record must match every search term. */
 export type LedgerFilter = RecordFilter & { searchTerms: readonly SearchTerm[] };
@@ -32,11 +31,6 @@ export function listLedgerRecordIds(database: Database, filter: LedgerFilter, li
     .limit(limit)
     .all()
     .map(({ id }) => id);
-}
-
-/** Returns the links from `recordIds` to earlier records. */
-export function listLinksFromRecords(database: Database, recordIds: readonly string[]): RecordLink[] {
-  return database.select().from(recordLinks).where(inArray(recordLinks.recordId, recordIds)).all();
 }
 
 function matchLedgerFilter(filter: LedgerFilter): SQL | undefined {

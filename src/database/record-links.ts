@@ -23,6 +23,11 @@ export function listLinksOfRecords(database: Database, recordIds: readonly strin
   return database.select().from(recordLinks).where(matchEitherEnd(recordIds)).all();
 }
 
+/** Returns the links from `recordIds` to earlier records. */
+export function listLinksFromRecords(database: Database, recordIds: readonly string[]): RecordLink[] {
+  return database.select().from(recordLinks).where(inArray(recordLinks.recordId, recordIds)).all();
+}
+
 /** Replaces the links from `recordId`. IDs of deleted records and links that `canLinkRecords` rejects are dropped. */
 export function setRecordLinks(
   transaction: Database,

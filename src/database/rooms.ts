@@ -22,6 +22,12 @@ export function insertRoom(database: Database, room: Room): void {
   database.insert(rooms).values(room).run();
 }
 
+/** Adds the room after the residence's existing rooms. */
+export function appendRoom(transaction: Database, room: Omit<Room, 'sortOrder'>): void {
+  const lastRoom = listRooms(transaction, room.residenceId).at(-1);
+  insertRoom(transaction, { ...room, sortOrder: (lastRoom?.sortOrder ?? -1) + 1 });
+}
+
 export function updateRoom(
   database: Database,
   roomId: string,

@@ -18,9 +18,12 @@ export function canLinkRecords(record: RecordLocation, earlierRecord: RecordLoca
  * Returns the IDs of the earlier records that `recordId` covers: its links and, one step further, their links.
  * A charge that is linked to a Before-move-out record thus also covers that spot's move-in record.
  */
-export function collectEarlierRecordIds(recordId: string, links: readonly RecordLink[]): string[] {
+export function collectEarlierRecordIds(
+  recordId: string,
+  linksByRecordId: ReadonlyMap<string, readonly RecordLink[]>,
+): string[] {
   const getTargetIds = (sourceId: string): string[] =>
-    links.filter((link) => link.recordId === sourceId).map((link) => link.earlierRecordId);
+    (linksByRecordId.get(sourceId) ?? []).map((link) => link.earlierRecordId);
   const directIds = getTargetIds(recordId);
   return [...new Set([...directIds, ...directIds.flatMap(getTargetIds)])];
 }

@@ -1,9 +1,15 @@
 import type { TFunction } from 'i18next';
 
 import { MAX_CLAIM_AMOUNT_YEN, type ClaimAmountError } from '@/domain/claim-amount';
-import { isBillDocument, type RecordWithPhotos, type Symptom } from '@/domain/condition-record';
+import {
+  isBillDocument,
+  type RecordWithPhotos,
+  type Severity,
+  type Symptom,
+} from '@/domain/condition-record';
 import type { LocalDateTime } from '@/domain/date-time';
 import type { Language } from '@/domain/language';
+import type { PhotoContent } from '@/domain/photo';
 import type { Room } from '@/domain/room';
 import type { TextError } from '@/domain/text';
 import type { TimePointMismatch } from '@/domain/time-point-fit';
@@ -17,6 +23,10 @@ export function getRoomName(t: TFunction, room: Pick<Room, 'name' | 'kind'> | nu
 
 export function getSymptomName(t: TFunction, symptom: Symptom | null): string {
   return symptom === null ? t('terms.photoOnly') : t(`terms.symptom.${symptom}`);
+}
+
+export function getSeverityLabel(t: TFunction, severity: Severity | null): string | null {
+  return severity === null ? null : t('terms.severityValue', { severity: t(`terms.severity.${severity}`) });
 }
 
 type TitledRecord = Pick<
@@ -45,6 +55,15 @@ export function joinLabels(t: TFunction, labels: readonly (string | null)[]): st
 
 export function getCaptureTimeLabel(t: TFunction, takenAt: LocalDateTime | null, language: Language): string {
   return takenAt === null ? t('terms.captureTimeUnknown') : formatDateTime(takenAt, language);
+}
+
+/** Says where the capture time came from, or only where the photo came from when it has none. */
+export function getCaptureSourceLabel(
+  t: TFunction,
+  { captureSource, takenAt }: Pick<PhotoContent, 'captureSource' | 'takenAt'>,
+): string {
+  const isUndatedLibraryPhoto = captureSource === 'library' && takenAt === null;
+  return t(`report.captureSource.${isUndatedLibraryPhoto ? 'undatedLibrary' : captureSource}`);
 }
 
 export function getTextErrorMessage(t: TFunction, error: TextError): string {

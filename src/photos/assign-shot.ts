@@ -8,7 +8,7 @@ import {
   listRecordsById,
   setRecordUpdatedAt,
 } from '@/database/records';
-import { getRoom, insertRoom, listRooms } from '@/database/rooms';
+import { appendRoom, getRoom } from '@/database/rooms';
 import type {
   CaptureDestination,
   RecordDestination,
@@ -103,8 +103,7 @@ function createRecord(
 /** Any existing room would mislabel the shot, so a room deleted since the shutter returns as "Other room". */
 function restoreDeletedRoom(transaction: Database, { residenceId, roomId }: RecordLocation): void {
   if (roomId === null || getRoom(transaction, roomId) !== null) return;
-  const sortOrder = (listRooms(transaction, residenceId).at(-1)?.sortOrder ?? -1) + 1;
-  insertRoom(transaction, { id: roomId, residenceId, name: null, kind: 'other', sortOrder });
+  appendRoom(transaction, { id: roomId, residenceId, name: null, kind: 'other' });
 }
 
 function addToRecord({ transaction, photo }: Assignment, recordId: string, referencePhotoId?: string): void {

@@ -1,5 +1,6 @@
 import { sumClaimAmounts } from '@/domain/claim-amount';
 import { isBillDocument, type RecordWithPhotos } from '@/domain/condition-record';
+import { indexById } from '@/domain/data-set';
 import type { LocalDate } from '@/domain/date-time';
 import { groupBy } from '@/domain/group-by';
 import type { Photo } from '@/domain/photo';
@@ -61,7 +62,7 @@ export function buildReportModel(source: ReportSource, selection: ReportSelectio
   const timePoints = TIME_POINTS.filter((timePoint) => selection.timePoints.includes(timePoint));
 
   const records = numberRecords(source.records, timePoints, rooms);
-  const recordsById = new Map(records.map((record) => [record.id, record]));
+  const recordsById = indexById(records);
   connectRecords(recordsById, source.links);
 
   return {
@@ -120,10 +121,7 @@ function numberRecords(
 function connectRecords(recordsById: ReadonlyMap<string, ReportRecord>, links: readonly RecordLink[]): void {
   const linksByRecordId = groupBy(links, (link) => link.recordId);
   for (const record of recordsById.values()) {
-    // collectEarlierRecordIds scans its links, so it gets only those within two steps.
-    const directLinks = linksByRecordId.get(record.id) ?? [];
-    const indirectLinks = directLinks.flatMap((link) => linksByRecordId.get(link.earlierRecordId) ?? []);
-    record.earlierRecords = collectEarlierRecordIds(record.id, [...directLinks, ...indirectLinks])
+    record.earlierRecords = collectEarlierRecordIds(record.id, linksByRecordId)
       .flatMap((recordId) => recordsById.get(recordId) ?? [])
       .sort((first, second) => first.number - second.number);
     for (const earlierRecord of record.earlierRecords) earlierRecord.laterRecords.push(record);

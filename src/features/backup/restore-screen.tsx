@@ -14,8 +14,7 @@ import { navigateBack } from '@/components/navigate-back';
 import { Screen } from '@/components/screen';
 import { ScreenBody } from '@/components/screen-body';
 import { ScreenHeader } from '@/components/screen-header';
-import { useActiveResidence } from '@/features/data/use-active-residence';
-import { routes } from '@/features/navigation/routes';
+import { useInitialRoute } from '@/features/navigation/use-initial-route';
 
 import { BackupContents } from './backup-contents';
 import { FactList } from './fact-list';
@@ -38,14 +37,14 @@ export function RestoreScreen(): ReactElement {
   const { t } = useTranslation();
   const restore = useRestore();
   const { task, preview, outcome } = restore;
-  const homeRoute = useActiveResidence() === null ? routes.onboarding() : routes.board();
-  const goHome = (): void => router.dismissTo(homeRoute);
+  const initialRoute = useInitialRoute();
+  const openInitialRoute = (): void => router.dismissTo(initialRoute);
 
   if (outcome !== null) {
     return (
       <Screen>
-        <ScreenHeader title={t('backup.restore.title')} exitType="close" onExit={goHome} />
-        <ScreenBody footer={<Button label={t('backup.restored.viewRecords')} onPress={goHome} />}>
+        <ScreenHeader title={t('backup.restore.title')} exitType="close" onExit={openInitialRoute} />
+        <ScreenBody footer={<Button label={t('backup.restored.viewRecords')} onPress={openInitialRoute} />}>
           <RestoreOutcome summary={outcome} />
         </ScreenBody>
       </Screen>

@@ -1,6 +1,6 @@
 import { listRecordCounts } from '@/database/record-counts';
 import { listRooms } from '@/database/rooms';
-import { sumClaimAmounts } from '@/domain/claim-amount';
+import { sumRecordCounts } from '@/domain/record-totals';
 import type { Room } from '@/domain/room';
 import type { Database } from '@/services/database-driver';
 
@@ -11,8 +11,11 @@ type BillEntryData = {
 };
 
 export function loadBillEntry(database: Database, residenceId: string): BillEntryData {
-  const amountsYen = listRecordCounts(database, residenceId)
-    .filter(({ timePoint }) => timePoint === 'postBilling')
-    .map(({ claimTotalYen }) => claimTotalYen);
-  return { rooms: listRooms(database, residenceId), earlierTotalYen: sumClaimAmounts(amountsYen) };
+  const billedCounts = listRecordCounts(database, residenceId).filter(
+    ({ timePoint }) => timePoint === 'postBilling',
+  );
+  return {
+    rooms: listRooms(database, residenceId),
+    earlierTotalYen: sumRecordCounts(billedCounts).claimTotalYen,
+  };
 }

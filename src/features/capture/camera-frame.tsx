@@ -8,6 +8,7 @@ import { Screen } from '@/components/screen';
 import { MAX_COMPACT_FONT_SCALE, sizes, spacing } from '@/components/theme';
 import { useAnnouncement } from '@/components/use-announcement';
 import { useFeedback } from '@/components/use-feedback';
+import { clamp } from '@/domain/clamp';
 import { fitImageInFrame } from '@/domain/image-geometry';
 import type { Size } from '@/domain/photo';
 import type { CameraHandle } from '@/services/camera';
@@ -157,7 +158,7 @@ export function CameraFrame({ shutter, ...props }: CameraFrameProps): ReactEleme
 function useViewfinderSize(bottomMargin: number): Size {
   const { fontScale, ...windowSize } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const headerHeight = CAMERA_HEADER_HEIGHT * Math.min(Math.max(fontScale, 1), MAX_COMPACT_FONT_SCALE);
+  const headerHeight = CAMERA_HEADER_HEIGHT * clamp(fontScale, 1, MAX_COMPACT_FONT_SCALE);
   const availableSize = {
     width: windowSize.width - insets.left - insets.right,
     height: windowSize.height - insets.top - bottomMargin - headerHeight - MIN_CONTROLS_HEIGHT,

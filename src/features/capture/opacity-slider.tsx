@@ -7,6 +7,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { AppText } from '@/components/app-text';
 import { IconButton } from '@/components/icon-button';
 import { MAX_COMPACT_FONT_SCALE, radius, sizes, spacing, useColors } from '@/components/theme';
+import { clamp } from '@/domain/clamp';
 
 export const DEFAULT_OPACITY_PERCENT = 45;
 /** The button steps through these. */
@@ -22,7 +23,7 @@ export function OpacitySlider({ percent, onChange }: OpacitySliderProps): ReactE
   const [sliderWidth, setSliderWidth] = useState(0);
 
   function setPercent(value: number): void {
-    onChange(Math.min(100, Math.max(0, Math.round(value))));
+    onChange(clamp(Math.round(value), 0, 100));
   }
 
   function moveThumb({ x }: { x: number }): void {

@@ -9,6 +9,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { EmptyState } from '@/components/empty-state';
 import { IconButton } from '@/components/icon-button';
 import { radius, spacing, useColors } from '@/components/theme';
+import { clamp } from '@/domain/clamp';
 import type { Size } from '@/domain/photo';
 import type { CameraHandle } from '@/services/camera';
 import { useServices } from '@/services/services-context';
@@ -48,7 +49,7 @@ export function Viewfinder({
 
   function changeZoom(difference: number): void {
     // Rounding keeps repeated steps from stopping just short of a limit.
-    setZoom((current) => Math.min(MAX_ZOOM, Math.max(0, Number((current + difference).toFixed(4)))));
+    setZoom((current) => clamp(Number((current + difference).toFixed(4)), 0, MAX_ZOOM));
   }
 
   const pinchGesture = Gesture.Pinch()

@@ -13,7 +13,7 @@ import { useIsNarrow } from '@/components/use-is-narrow';
 import { getRecordDate } from '@/domain/condition-record';
 import { Thumbnail } from '@/features/photo-display/thumbnail';
 import { formatDate, formatYen } from '@/i18n/formatters';
-import { getRecordTitle, getRoomName, joinLabels } from '@/i18n/labels';
+import { getRecordTitle, getRoomName, getSeverityLabel, joinLabels } from '@/i18n/labels';
 import { useLanguage } from '@/i18n/use-language';
 
 import type { LedgerEntry } from './load-ledger';
@@ -43,8 +43,7 @@ export function LedgerRow({ entry, isFirst, isLast, isSelected, ...handlers }: L
   const details = useDetails(entry);
   const memo = [...record.memo.replace(/\s+/g, ' ')].slice(0, MEMO_EXCERPT_LENGTH).join('');
   const amount = record.claimAmountYen === null ? null : formatYen(record.claimAmountYen);
-  const severity =
-    record.severity && t('terms.severityValue', { severity: t(`terms.severity.${record.severity}`) });
+  const severity = getSeverityLabel(t, record.severity);
   const amountText = amount && (
     <AppText variant="bodyStrong" isNumeric>
       {amount}

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
-import { listLedgerCounts, listLedgerRecordIds, listLinksFromRecords } from '@/database/ledger';
+import { listLedgerCounts, listLedgerRecordIds } from '@/database/ledger';
+import { listLinksFromRecords } from '@/database/record-links';
 import { listRecordsById } from '@/database/records';
 import { listRooms } from '@/database/rooms';
 import type { RecordWithPhotos } from '@/domain/condition-record';
@@ -98,17 +99,12 @@ function loadEntries(
   });
 }
 
-/** Has no key for a record that links to no earlier record. */
 function loadLinkedIds(database: Database, recordIds: readonly string[]): Map<string, string[]> {
   const directLinks = listLinksFromRecords(database, recordIds);
   const furtherLinks = listLinksFromRecords(
     database,
     directLinks.map((link) => link.earlierRecordId),
   );
-  const furtherLinksByRecordId = groupBy(furtherLinks, (link) => link.recordId);
-  const entries = [...groupBy(directLinks, (link) => link.recordId)].map(([recordId, links]) => {
-    const nextLinks = links.flatMap((link) => furtherLinksByRecordId.get(link.earlierRecordId) ?? []);
-    return [recordId, collectEarlierRecordIds(recordId, [...links, ...nextLinks])] as const;
-  });
-  return new Map(entries);
+  const linksByRecordId = groupBy([...directLinks, ...furtherLinks], (link) => link.recordId);
+  return new Map(recordIds.map((id) => [id, collectEarlierRecordIds(id, linksByRecordId)]));
 }

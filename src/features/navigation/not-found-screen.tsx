@@ -8,20 +8,19 @@ import { EmptyState } from '@/components/empty-state';
 import { Screen } from '@/components/screen';
 import { ScreenBody } from '@/components/screen-body';
 import { ScreenHeader } from '@/components/screen-header';
-import { useActiveResidence } from '@/features/data/use-active-residence';
 
-import { routes } from './routes';
+import { useInitialRoute } from './use-initial-route';
 
 /** For an unknown URL, or a route whose record, room or photo was deleted. */
 export function NotFoundScreen(): ReactElement {
   const { t } = useTranslation();
-  const homeRoute = useActiveResidence() === null ? routes.onboarding() : routes.board();
+  const initialRoute = useInitialRoute();
   return (
     <Screen>
       <ScreenHeader title="" />
       <ScreenBody>
         <EmptyState icon={SearchX} title={t('common.notFound.title')} message={t('common.notFound.message')}>
-          <Button label={t('common.notFound.action')} onPress={() => router.dismissTo(homeRoute)} />
+          <Button label={t('common.notFound.action')} onPress={() => router.dismissTo(initialRoute)} />
         </EmptyState>
       </ScreenBody>
     </Screen>

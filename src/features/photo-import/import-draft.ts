@@ -10,7 +10,6 @@ import { getImportDraftKey } from '@/domain/draft-key';
 import type { DraftPhoto } from '@/domain/photo';
 import { MAX_IMPORT_PHOTO_COUNT, sortByCaptureTime, splitIntoRecords } from '@/domain/photo-import';
 import type { Room } from '@/domain/room';
-import { commitPhotoRemoval } from '@/photos/file-cleanup';
 import { pickPhotosIntoDraft, type PickOptions } from '@/photos/pick-photos';
 import type { Database } from '@/services/database-driver';
 import type { Services } from '@/services/services';
@@ -72,12 +71,6 @@ export function assignImportPhotos(
     }
     return photos.length;
   });
-}
-
-export function discardImportDraft(services: Services, residenceId: string): Result<void, DatabaseError> {
-  return commitPhotoRemoval(services, (transaction) =>
-    deleteDraft(transaction, getImportDraftKey(residenceId)),
-  );
 }
 
 function deleteDraftIfEmpty(transaction: Database, draftKey: string): void {

@@ -1,7 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Images from 'lucide-react-native/icons/images';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,13 +15,15 @@ import { ScreenBody } from '@/components/screen-body';
 import { ScreenHeader } from '@/components/screen-header';
 import { useConfirmation } from '@/components/use-confirmation';
 import { useFeedback } from '@/components/use-feedback';
+import { getImportDraftKey } from '@/domain/draft-key';
 import { MAX_IMPORT_PHOTO_COUNT } from '@/domain/photo-import';
 import type { Residence } from '@/domain/residence';
 import { useActiveResidence } from '@/features/data/use-active-residence';
 import { useDatabaseQuery } from '@/features/data/use-database-query';
+import { discardDraft } from '@/features/drafts/draft-storage';
 import { useServices } from '@/services/services-context';
 
-import { discardImportDraft, loadImportDraft } from './import-draft';
+import { loadImportDraft } from './import-draft';
 import { PhotoAssignment } from './photo-assignment';
 import { PickProblemBanner } from './pick-problem-banner';
 import { useImportPicker } from './use-import-picker';
@@ -51,7 +53,7 @@ function PhotoImport({ residence }: { residence: Residence }): ReactElement {
       message: t('photoImport.discard.message'),
       confirmLabel: t('common.discard'),
     });
-    if (isConfirmed) discardImportDraft(services, residence.id).mapErr(showSaveError);
+    if (isConfirmed) discardDraft(services, getImportDraftKey(residence.id)).orTee(showSaveError);
   }
 
   const banner = problem && <PickProblemBanner problem={problem} onDismiss={dismissProblem} />;
@@ -78,7 +80,7 @@ function PhotoImport({ residence }: { residence: Residence }): ReactElement {
       <ScreenHeader title={t('photoImport.title')} subtitle={residence.name} exitType="close">
         {hasPhotos && (
           <IconButton
-            icon={Trash2}
+            icon={Trash}
             label={t('photoImport.discard.action')}
             isDisabled={isBusy}
             onPress={discardPhotos}

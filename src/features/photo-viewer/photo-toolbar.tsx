@@ -12,7 +12,7 @@ import { ScreenFooter } from '@/components/screen-footer';
 import { MAX_COMPACT_FONT_SCALE, sizes } from '@/components/theme';
 import type { PhotoContent } from '@/domain/photo';
 import { MarkerVisibilityButton } from '@/features/photo-zoom/marker-visibility-button';
-import { getCaptureTimeLabel } from '@/i18n/labels';
+import { getCaptureSourceLabel, getCaptureTimeLabel } from '@/i18n/labels';
 import { useLanguage } from '@/i18n/use-language';
 
 import { toolbarStyles } from './toolbar-styles';
@@ -39,7 +39,6 @@ export function PhotoToolbar({
   const language = useLanguage();
   const { pageIndex, pageCount, showPage } = pager;
   const hasMarkers = photo.markers.length > 0;
-  const isUndatedLibraryPhoto = photo.captureSource === 'library' && photo.takenAt === null;
 
   return (
     <ScreenFooter>
@@ -62,7 +61,7 @@ export function PhotoToolbar({
             isCentered
             maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           >
-            {t(`report.captureSource.${isUndatedLibraryPhoto ? 'undatedLibrary' : photo.captureSource}`)}
+            {getCaptureSourceLabel(t, photo)}
           </AppText>
         </View>
         {pageCount > 1 && (

@@ -1,7 +1,6 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler } from 'react-native';
 
 import type { Manifest } from '@/backup/manifest';
 import { Banner } from '@/components/banner';
@@ -9,6 +8,7 @@ import { Button } from '@/components/button';
 import { Screen } from '@/components/screen';
 import { ScreenBody } from '@/components/screen-body';
 import { ScreenHeader } from '@/components/screen-header';
+import { useAndroidBackHandler } from '@/components/use-android-back-handler';
 import type { OpenDatabaseError } from '@/database/open-database';
 import { BackupContents } from '@/features/backup/backup-contents';
 import { RestoreOutcome } from '@/features/backup/restore-changes';
@@ -61,13 +61,7 @@ function RecoveryConfirmation({
   const goBack = task.isRunning ? task.cancelTask : discardBackup;
 
   // No navigator is mounted to handle Android's back button.
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      goBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [goBack]);
+  useAndroidBackHandler(true, goBack);
 
   const footer =
     task.progress === null ? (

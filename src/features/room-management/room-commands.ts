@@ -2,24 +2,22 @@ import { err, ok, type Result } from 'neverthrow';
 
 import { listPendingCaptures } from '@/database/pending-captures';
 import { listRecordCounts } from '@/database/record-counts';
-import { deleteRoom, insertRoom, listRooms, updateRoom } from '@/database/rooms';
+import { appendRoom, deleteRoom, listRooms, updateRoom } from '@/database/rooms';
 import { runInTransaction, type DatabaseError, type DatabaseServices } from '@/database/transaction';
+import { clamp } from '@/domain/clamp';
 import type { Room } from '@/domain/room';
 import type { Database } from '@/services/database-driver';
 import type { Services } from '@/services/services';
 
 export type DeleteRoomError = DatabaseError | { type: 'roomNotEmpty' };
 
-/** Adds the room after the residence's existing rooms. */
 export function addRoom(
   services: DatabaseServices & Pick<Services, 'system'>,
   fields: Pick<Room, 'residenceId' | 'kind' | 'name'>,
 ): Result<void, DatabaseError> {
-  return runInTransaction(services, (transaction) => {
-    const lastRoom = listRooms(transaction, fields.residenceId).at(-1);
-    const sortOrder = (lastRoom?.sortOrder ?? -1) + 1;
-    insertRoom(transaction, { ...fields, id: services.system.createId(), sortOrder });
-  });
+  return runInTransaction(services, (transaction) =>
+    appendRoom(transaction, { ...fields, id: services.system.createId() }),
+  );
 }
 
 export function renameRoom(
@@ -38,7 +36,7 @@ export function moveRoom(
 ): Result<number, DatabaseError> {
   return runInTransaction(services, (transaction) => {
     const roomIds = listRooms(transaction, room.residenceId).map(({ id }) => id);
-    const newIndex = Math.min(Math.max(roomIds.indexOf(room.id) + offset, 0), roomIds.length - 1);
+    const newIndex = clamp(roomIds.indexOf(room.id) + offset, 0, roomIds.length - 1);
     const orderedIds = roomIds.filter((id) => id !== room.id);
     orderedIds.splice(newIndex, 0, room.id);
     // Every room is renumbered, because a restore can leave two rooms with the same sortOrder.

@@ -11,7 +11,7 @@ import { getRecordDate, type RecordWithPhotos } from '@/domain/condition-record'
 import type { SharedCharge } from '@/domain/room-rows';
 import type { RecordSelection } from '@/features/record-selection/use-record-selection';
 import { formatDate, formatYen } from '@/i18n/formatters';
-import { getRecordTitle } from '@/i18n/labels';
+import { getRecordTitle, getSeverityLabel } from '@/i18n/labels';
 import { useLanguage } from '@/i18n/use-language';
 
 import { getRecordPressHandlers } from './record-press-handlers';
@@ -54,7 +54,7 @@ export function RecordCell({
   const labelParts = [
     timePointName,
     title,
-    record.severity && t('terms.severityValue', { severity: t(`terms.severity.${record.severity}`) }),
+    getSeverityLabel(t, record.severity),
     date,
     record.photos.length > 0 && t('common.photoCount', { count: record.photos.length }),
     amount,

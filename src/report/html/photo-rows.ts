@@ -1,7 +1,7 @@
 import { fitImageInFrame, getMarkerCircle } from '@/domain/image-geometry';
 import type { Size } from '@/domain/photo';
 import type { TimePoint } from '@/domain/time-point';
-import { getCaptureTimeLabel, joinLabels } from '@/i18n/labels';
+import { getCaptureSourceLabel, getCaptureTimeLabel, joinLabels } from '@/i18n/labels';
 
 import {
   CONTENT_WIDTH_PT,
@@ -103,8 +103,7 @@ function createCaption(
   widthPt: number,
 ): { html: string; heightPt: number } {
   const label = timePoint === undefined ? photo.label : `${t(`terms.timePoint.${timePoint}`)} ${photo.label}`;
-  const isUndatedFile = photo.captureSource === 'library' && photo.takenAt === null;
-  const source = t(`report.captureSource.${isUndatedFile ? 'undatedLibrary' : photo.captureSource}`);
+  const source = getCaptureSourceLabel(t, photo);
   const text = joinLabels(t, [getCaptureTimeLabel(t, photo.takenAt, language), source]);
   return {
     html: `<p class="caption">${renderText('b', timePoint ?? '', label)} ${escapeHtml(text)}</p>`,

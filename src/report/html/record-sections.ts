@@ -1,7 +1,8 @@
+import { chunkItems } from '@/domain/chunk-items';
 import { getRecordDate, isBillDocument } from '@/domain/condition-record';
 import { groupBy } from '@/domain/group-by';
 import { formatDate } from '@/i18n/formatters';
-import { getRecordTitle, getRoomName, getSymptomName, joinLabels } from '@/i18n/labels';
+import { getRecordTitle, getRoomName, getSeverityLabel, getSymptomName, joinLabels } from '@/i18n/labels';
 
 import { CONTENT_WIDTH_PT, CSS_LENGTH_SCALE, TEXT_STYLES } from '../layout/page-metrics';
 import {
@@ -43,8 +44,7 @@ export function createSectionBlocks(locale: ReportLocale, { timePoint, records }
 /** The item name, part, symptom and severity, as far as the record has them. */
 function getRecordDescription({ t }: ReportLocale, record: ReportRecord): string {
   const { claimItemName, roomPart, symptom, severity } = record;
-  const severityText =
-    severity === null ? null : t('terms.severityValue', { severity: t(`terms.severity.${severity}`) });
+  const severityText = getSeverityLabel(t, severity);
   const part = roomPart === null ? null : t(`terms.roomPart.${roomPart}`);
   if (claimItemName !== null) {
     return joinLabels(t, [
@@ -111,9 +111,7 @@ function formatLinks(locale: ReportLocale, record: ReportRecord): string {
 function createPhotoRows(locale: ReportLocale, record: ReportRecord): Fragment[] {
   if (isBillDocument(record)) return record.photos.map((photo) => createBillPageRow(locale, photo));
   const cells = record.photos.map((photo) => createPhotoCell(locale, photo));
-  return Array.from({ length: Math.ceil(cells.length / 2) }, (_, rowIndex) =>
-    createPhotoRow(cells.slice(rowIndex * 2, rowIndex * 2 + 2)),
-  );
+  return chunkItems(cells, 2).map(createPhotoRow);
 }
 
 /** The lines are inline elements: on one page they join into a paragraph that the engine wraps itself. */
