@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
   banner: { flexDirection: 'row', alignItems: 'flex-start' },
   content: { flex: 1, gap: 2 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.sm },
-  // Only the title makes room for the button, so that the message keeps the full width.
+  // Only the title leaves space for the button, so that the message keeps the full width.
   dismissibleTitle: { paddingRight: spacing.xl + spacing.xs },
   dismissButton: { position: 'absolute', top: 10, right: 10 },
 });

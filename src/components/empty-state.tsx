@@ -10,7 +10,7 @@ type EmptyStateProps = {
   icon: LucideIcon;
   title: string;
   message?: string;
-  /** The buttons that lead on. */
+  /** Buttons, shown below the message. */
   children?: ReactNode;
 };
 

@@ -8,7 +8,7 @@ import { Icon } from './icon';
 import { spacing } from './theme';
 import { useAnnouncement } from './use-announcement';
 
-/** A validation error beside its field, or a quiet hint. Errors are announced. */
+/** A validation error beside its field, or a hint. Errors are announced. */
 export function InlineMessage({ message, type }: { message: string; type: 'error' | 'hint' }): ReactElement {
   const isError = type === 'error';
   const color = isError ? 'danger' : 'textSecondary';

@@ -6,7 +6,7 @@ import { ScreenFooter } from './screen-footer';
 import { spacing } from './theme';
 import { useBottomInset } from './use-bottom-inset';
 
-/** Leaves room under the focused field for its counter or its error. */
+/** Leaves space under the focused field for its counter or its error. */
 const FOCUSED_FIELD_MARGIN = 48;
 
 type ScreenBodyProps = {

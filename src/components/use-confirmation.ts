@@ -24,9 +24,9 @@ export function useConfirmation(): (confirmation: Confirmation) => Promise<boole
 /** `useConfirmation` for leaving a form whose changes are not stored. */
 export function useDiscardConfirmation(): () => Promise<boolean> {
   const { t } = useTranslation();
-  const askConfirmation = useConfirmation();
+  const requestConfirmation = useConfirmation();
   return () =>
-    askConfirmation({
+    requestConfirmation({
       title: t('common.discardChanges'),
       confirmLabel: t('common.discard'),
       cancelLabel: t('common.keepEditing'),

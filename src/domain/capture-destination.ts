@@ -1,17 +1,17 @@
 import type { RecordLocation, Symptom } from './condition-record';
 import type { RoomPart } from './room-part';
 
-type Spot = { location: RecordLocation; roomPart: RoomPart | null };
+type ShotSubject = { location: RecordLocation; roomPart: RoomPart | null };
 
 /** Creates the record `recordId`, or continues it when it exists ("Add close-up"). */
-export type SymptomDestination = Spot & { type: 'symptom'; symptom: Symptom; recordId: string };
+export type SymptomDestination = ShotSubject & { type: 'symptom'; symptom: Symptom; recordId: string };
 
 /** Joins the Before-move-out record that is linked to the reference photo's record. */
-export type RetakeDestination = Spot & { type: 'retake'; referencePhotoId: string };
+export type RetakeDestination = ShotSubject & { type: 'retake'; referencePhotoId: string };
 
 export type RecordDestination =
   /** Joins the Photo-only record of this room and part. */
-  (Spot & { type: 'photoOnly' }) | SymptomDestination | RetakeDestination;
+  (ShotSubject & { type: 'photoOnly' }) | SymptomDestination | RetakeDestination;
 
 /** Where a shot is stored. It is fixed at the shutter and stored with the PendingCapture. */
 export type CaptureDestination = RecordDestination | { type: 'draft'; residenceId: string; draftKey: string };

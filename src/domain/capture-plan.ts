@@ -34,11 +34,11 @@ export function countReferences({ references }: RoomPlan, status: RetakeStatus):
 }
 
 /** A room with move-in photos is complete when none remains; any other room, when it has a record. */
-export function hasWorkLeft(plan: RoomPlan): boolean {
+export function isRoomIncomplete(plan: RoomPlan): boolean {
   return findOpenStep(plan, 'remaining') !== null;
 }
 
-/** Returns the first step with work left, else the first skipped photo. */
+/** Returns the first step of an incomplete room, else the first skipped photo. */
 export function findFirstStep(plans: readonly RoomPlan[]): CaptureStep | null {
   return findStepInRooms(plans, 'remaining') ?? findStepInRooms(plans, 'skipped');
 }

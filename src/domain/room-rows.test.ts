@@ -95,11 +95,11 @@ test('row keys are unique', () => {
   );
 });
 
-test('records with no link stand side by side in an unlinked row', () => {
+test('records with no link are side by side in an unlinked row', () => {
   expect(summarizeRows([stain, retake, charge], [])).toEqual([['unlinked', 'stain', 'retake', 'charge']]);
 });
 
-test('a record with no link keeps a spot row when nothing is left to stand beside it', () => {
+test('a record with no link keeps a spot row when no other time point has an unlinked record left', () => {
   expect(summarizeRows([stain, scratch, retake], [])).toEqual([
     ['spot', 'stain'],
     ['unlinked', 'scratch', 'retake'],

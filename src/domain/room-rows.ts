@@ -26,7 +26,7 @@ export type RoomRow<Item extends SpotRecord> = SpotRow<Item> | UnlinkedRow<Item>
 
 /**
  * Returns the rows of Room Detail in linear time: a row per spot, then the records with no link, side by side.
- * A record with no link keeps a spot row when no record of another time point is left to stand beside it.
+ * A record with no link keeps a spot row when no record of another time point is left to share a row with it.
  */
 export function buildRoomRows<Item extends SpotRecord>(
   records: readonly Item[],

@@ -36,7 +36,7 @@ export function getLabelDestination(
   location: RecordLocation,
   newRecordId: string,
 ): RecordDestination {
-  const spot = { location, roomPart: location.roomId === null ? null : roomPart };
-  if (symptom === null) return { type: 'photoOnly', ...spot };
-  return { type: 'symptom', ...spot, symptom, recordId: closeUpRecordId ?? newRecordId };
+  const subject = { location, roomPart: location.roomId === null ? null : roomPart };
+  if (symptom === null) return { type: 'photoOnly', ...subject };
+  return { type: 'symptom', ...subject, symptom, recordId: closeUpRecordId ?? newRecordId };
 }

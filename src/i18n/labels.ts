@@ -12,7 +12,7 @@ import type { Language } from '@/domain/language';
 import type { PhotoContent } from '@/domain/photo';
 import type { Room } from '@/domain/room';
 import type { TextError } from '@/domain/text';
-import type { TimePointMismatch } from '@/domain/time-point-fit';
+import type { TimePointMismatch } from '@/domain/time-point-mismatch';
 
 import { formatDate, formatDateTime, formatNumber, formatYen } from './formatters';
 

@@ -20,7 +20,7 @@ beforeEach(async () => {
 });
 
 /** Imports a shot and returns the record that received it. */
-async function shoot(destination: RecordDestination): Promise<RecordWithPhotos | null> {
+async function importTestShot(destination: RecordDestination): Promise<RecordWithPhotos | null> {
   const { database } = context.services;
   const photo = getPhoto(database, await importShot(context, destination));
   return photo && getRecord(database, photo.recordId);
@@ -49,9 +49,9 @@ const TWENTY_PHOTOS = Array.from({ length: 20 }, () => ({ seed: 1 }));
 
 describe('a Photo-only shot', () => {
   test('joins the Photo-only record of its room and part', async () => {
-    const first = await shoot(getPhotoOnlyDestination(kitchen, 'sink'));
+    const first = await importTestShot(getPhotoOnlyDestination(kitchen, 'sink'));
 
-    const second = await shoot(getPhotoOnlyDestination(kitchen, 'sink'));
+    const second = await importTestShot(getPhotoOnlyDestination(kitchen, 'sink'));
 
     expect(second).toMatchObject({ id: first?.id, roomPart: 'sink', symptom: null, photos: [{}, {}] });
   });
@@ -67,14 +67,14 @@ describe('a Photo-only shot', () => {
   ])('does not join a record with %s', async (_description, fields) => {
     addRecord(context.services, kitchen, { roomPart: 'wholeRoom', ...fields });
 
-    expect((await shoot(getPhotoOnlyDestination(kitchen)))?.photos).toHaveLength(1);
+    expect((await importTestShot(getPhotoOnlyDestination(kitchen)))?.photos).toHaveLength(1);
   });
 
   test('does not join a retake', async () => {
     const retake = addRecord(context.services, kitchen, { timePoint: 'preMoveOut' });
     addLink(context.services, retake, addRecord(context.services, kitchen));
 
-    const record = await shoot({
+    const record = await importTestShot({
       type: 'photoOnly',
       location: getRoomLocation(kitchen, 'preMoveOut'),
       roomPart: null,
@@ -86,7 +86,7 @@ describe('a Photo-only shot', () => {
   test('restores its deleted room as "Other room"', async () => {
     deleteRoom(context.services.database, kitchen.id);
 
-    const record = await shoot(getPhotoOnlyDestination(kitchen));
+    const record = await importTestShot(getPhotoOnlyDestination(kitchen));
 
     expect(getRoom(context.services.database, record?.roomId ?? '')).toMatchObject({
       kind: 'other',
@@ -97,9 +97,9 @@ describe('a Photo-only shot', () => {
 
 describe('a shot with a symptom', () => {
   test('creates its own record, with no severity', async () => {
-    await shoot(getScratchDestination('first'));
+    await importTestShot(getScratchDestination('first'));
 
-    const record = await shoot(getScratchDestination('second'));
+    const record = await importTestShot(getScratchDestination('second'));
 
     expect(record).toMatchObject({
       id: 'second',
@@ -114,7 +114,7 @@ describe('a shot with a symptom', () => {
     const scratch = addRecord(context.services, kitchen, { symptom: 'scratch' });
     moveToBath(scratch);
 
-    expect(await shoot(getScratchDestination(scratch.id))).toMatchObject({
+    expect(await importTestShot(getScratchDestination(scratch.id))).toMatchObject({
       roomId: bath.id,
       photos: [{}, {}],
     });
@@ -123,7 +123,7 @@ describe('a shot with a symptom', () => {
   test('starts another record when its record has 20 photos', async () => {
     const scratch = addRecord(context.services, kitchen, { symptom: 'scratch', photos: TWENTY_PHOTOS });
 
-    expect(await shoot(getScratchDestination(scratch.id))).toMatchObject({
+    expect(await importTestShot(getScratchDestination(scratch.id))).toMatchObject({
       symptom: 'scratch',
       photos: [{}],
     });
@@ -138,7 +138,7 @@ describe('a retake', () => {
       severity: 'high',
     });
 
-    expect(await shoot(getRetakeDestination(moveIn))).toMatchObject({
+    expect(await importTestShot(getRetakeDestination(moveIn))).toMatchObject({
       timePoint: 'preMoveOut',
       roomId: kitchen.id,
       roomPart: 'sink',
@@ -150,8 +150,8 @@ describe('a retake', () => {
   test('pairs each photo of a move-in record within one linked record', async () => {
     const moveIn = addRecord(context.services, kitchen, { photos: [{}, {}] });
 
-    await shoot(getRetakeDestination(moveIn, 0));
-    const record = await shoot(getRetakeDestination(moveIn, 1));
+    await importTestShot(getRetakeDestination(moveIn, 0));
+    const record = await importTestShot(getRetakeDestination(moveIn, 1));
 
     expect(record?.photos.map((photo) => photo.referencePhotoId)).toEqual(moveIn.photos.map(({ id }) => id));
     expect(listLinksOfResidence(context.services.database, kitchen.residenceId)).toEqual([
@@ -163,14 +163,14 @@ describe('a retake', () => {
     const moveIn = addRecord(context.services, kitchen);
     moveToBath(moveIn);
 
-    expect((await shoot(getRetakeDestination(moveIn)))?.roomId).toBe(bath.id);
+    expect((await importTestShot(getRetakeDestination(moveIn)))?.roomId).toBe(bath.id);
   });
 
   test('is kept unpaired when its reference photo was deleted', async () => {
     const moveIn = addRecord(context.services, kitchen, { roomPart: 'sink' });
     deleteRecords(context.services.database, [moveIn.id]);
 
-    await shoot(getRetakeDestination(moveIn));
+    await importTestShot(getRetakeDestination(moveIn));
 
     expect(listRecords(context.services.database, { residenceId: kitchen.residenceId })).toMatchObject([
       { timePoint: 'preMoveOut', roomId: kitchen.id, roomPart: 'sink', photos: [{ referencePhotoId: null }] },

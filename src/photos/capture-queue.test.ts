@@ -60,7 +60,7 @@ async function listFilesAfterCleanup(): Promise<string[]> {
   return [RAW_FILE_DIRECTORY, PHOTO_DIRECTORY].flatMap((name) => listDocumentFiles(context, name));
 }
 
-test('ten quick shots land in order, in the right records, although every import is slow', async () => {
+test('ten quick shots are stored in order, in the right records, although every import is slow', async () => {
   const wide = getPhotoOnlyDestination(kitchen);
   const sink = getPhotoOnlyDestination(kitchen, 'sink');
   const bathWide = getPhotoOnlyDestination(bath);

@@ -14,7 +14,7 @@ import type { Services } from '@/services/services';
 
 import { assignShot } from './assign-shot';
 import { commitPhotoRemoval, processPendingFileDeletions } from './file-cleanup';
-import { importPhoto, type PhotoImportError, type PhotoSource } from './import-photo';
+import { importPhoto, type PhotoImportError, type ImportSource } from './import-photo';
 import { toStorageError, type PhotoServices, type StorageError } from './photo-services';
 import { deleteTemporaryFile } from './temporary-files';
 
@@ -28,7 +28,7 @@ export type CaptureFailures = {
 
 /**
  * Imports the pending captures in shutter order. A failed write stops the run, which preserves the order;
- * an undecodable file is passed over. In both cases the row and the raw file are kept.
+ * an undecodable file is skipped. In both cases the row and the raw file are kept.
  */
 export function processPendingCaptures(services: CaptureServices): Promise<void> {
   const { captureQueue } = services;
@@ -114,7 +114,7 @@ async function processCapture(
     return runInTransaction(services, (transaction) => deletePendingCaptures(transaction, [capture]));
   }
 
-  const source: PhotoSource = { photoId: capture.id, uri, captureTime: capture, captureSource: 'camera' };
+  const source: ImportSource = { photoId: capture.id, uri, captureTime: capture, captureSource: 'camera' };
   const imported = await importPhoto(services, source, (transaction, photo) => {
     if (deletePendingCaptures(transaction, [capture]) === 0) {
       throw new Error(`PendingCapture ${capture.id} was deleted during its import`);

@@ -37,7 +37,7 @@ test('a file that another record uses is kept', async () => {
   expect(getPhotoFileStatus(fileStorage, fileUri)).toBe('ready');
 });
 
-test('a file that is already gone counts as deleted', async () => {
+test('a file that is already missing counts as deleted', async () => {
   const { services, deleteRecord, fileStorage, fileUri } = await createRecord();
   fileStorage.deleteFile(fileStorage.getDocumentUri(fileUri));
   await deleteRecord();

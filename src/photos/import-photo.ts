@@ -13,7 +13,7 @@ import { storePhotoFile, storePreviewFile } from './photo-files';
 import { toStorageError, type PhotoServices, type StorageError } from './photo-services';
 import { deleteTemporaryFile } from './temporary-files';
 
-export type PhotoSource = {
+export type ImportSource = {
   photoId: string;
   /** Any decodable image. The caller deletes it. */
   uri: string;
@@ -34,7 +34,7 @@ type EncodedPhoto = { fileUri: string; fullImage: EncodedImage; previewImage: En
 /** Stores a full-size JPEG and a preview of `source` in the document directory, then commits their reference. */
 export function importPhoto(
   services: PhotoServices,
-  source: PhotoSource,
+  source: ImportSource,
   addReference: AddReference,
 ): Promise<Result<ImportedPhoto, PhotoImportError>> {
   return services.photoFileMutex.runExclusive(() => importPhotoUnderMutex(services, source, addReference));
@@ -42,7 +42,7 @@ export function importPhoto(
 
 async function importPhotoUnderMutex(
   services: PhotoServices,
-  source: PhotoSource,
+  source: ImportSource,
   addReference: AddReference,
 ): Promise<Result<ImportedPhoto, PhotoImportError>> {
   const temporaryUris: string[] = [];
@@ -92,7 +92,7 @@ async function storeEncodedPhoto(
 }
 
 function createImportedPhoto(
-  source: PhotoSource,
+  source: ImportSource,
   { fileUri, fullImage }: EncodedPhoto,
   importTime: Date,
 ): ImportedPhoto {

@@ -37,10 +37,10 @@ export async function pickPhotosIntoDraft(
   options: PickOptions,
 ): Promise<Result<PickSummary, PhotoPickerError | DatabaseError>> {
   const { draftKey, selectionLimit } = options;
-  const remembered = runInSilentTransaction(services, (transaction) =>
+  const storedRequest = runInSilentTransaction(services, (transaction) =>
     setSetting(transaction, 'pickerRequest', { draftKey, selectionLimit }),
   );
-  if (remembered.isErr()) return err(remembered.error);
+  if (storedRequest.isErr()) return err(storedRequest.error);
 
   const picked = await services.photoPicker.pickPhotos(selectionLimit);
   if (picked.isErr()) return err(picked.error);

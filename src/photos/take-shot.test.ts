@@ -30,7 +30,10 @@ beforeEach(async () => {
 
 afterEach(() => jest.useRealTimers());
 
-function shootWith(takePicture: () => Promise<string>, onLateShot = jest.fn()): ReturnType<typeof takeShot> {
+function takeShotWithCamera(
+  takePicture: () => Promise<string>,
+  onLateShot = jest.fn(),
+): ReturnType<typeof takeShot> {
   const destination = getPhotoOnlyDestination(kitchen);
   return takeShot(context.services, { camera: { takePicture }, destination, onLateShot });
 }
@@ -82,7 +85,7 @@ async function exitDuringShot(stepCount: number): Promise<boolean> {
     .spyOn(services.captureQueue.mutex, 'runExclusive')
     .mockImplementation((task) => runExclusive(task).catch(waitForever));
 
-  shootWith(() => {
+  takeShotWithCamera(() => {
     remainingStepCount = stepCount;
     return writePicture();
   }).catch(waitForever);
@@ -91,7 +94,7 @@ async function exitDuringShot(stepCount: number): Promise<boolean> {
   return remainingStepCount < 0;
 }
 
-test('an exit after any step that follows the camera’s answer loses no photo and leaves no stray file', async () => {
+test('an exit after any step that follows the camera’s answer loses no photo and leaves no orphaned file', async () => {
   let stepCount = 1;
   for (; await exitDuringShot(stepCount); stepCount += 1) {
     await relaunchApp();
@@ -108,7 +111,7 @@ test('an exit after any step that follows the camera’s answer loses no photo a
 });
 
 test('an exit before the camera answers leaves no pending capture', async () => {
-  void shootWith(waitForever);
+  void takeShotWithCamera(waitForever);
   jest.clearAllTimers();
 
   await relaunchApp();
@@ -117,7 +120,7 @@ test('an exit before the camera answers leaves no pending capture', async () => 
 });
 
 test('the queue keeps the row of a capture that is still running', async () => {
-  void shootWith(waitForever);
+  void takeShotWithCamera(waitForever);
 
   await importShot(context, getPhotoOnlyDestination(kitchen));
 
@@ -125,7 +128,7 @@ test('the queue keeps the row of a capture that is still running', async () => {
 });
 
 test('a capture that never settles times out and leaves no pending capture', async () => {
-  const shot = shootWith(waitForever);
+  const shot = takeShotWithCamera(waitForever);
 
   await jest.advanceTimersByTimeAsync(CAPTURE_TIMEOUT_MS);
 
@@ -137,7 +140,7 @@ test('a photo that arrives after the timeout is kept, with the time of its shutt
   context.device.system.setCurrentTime('2023-03-28T01:42:00Z');
   const onLateShot = jest.fn();
   const delayMs = 3 * CAPTURE_TIMEOUT_MS;
-  void shootWith(
+  void takeShotWithCamera(
     () => new Promise((resolve) => setTimeout(() => resolve(writePicture()), delayMs)),
     onLateShot,
   );
@@ -154,18 +157,18 @@ test('no photo is taken when its row cannot be written', async () => {
   context.device.databaseDriver.shouldFailWrites = true;
   const takePicture = jest.fn(writePicture);
 
-  expect(await shootWith(takePicture)).toEqual(err({ type: 'storageFull' }));
+  expect(await takeShotWithCamera(takePicture)).toEqual(err({ type: 'storageFull' }));
   expect(takePicture).not.toHaveBeenCalled();
 });
 
 test('a camera error on a full disk is reported as storageFull', async () => {
   context.device.fileStorage.capacityBytes = 0;
 
-  expect(await shootWith(writePicture)).toEqual(err({ type: 'storageFull' }));
+  expect(await takeShotWithCamera(writePicture)).toEqual(err({ type: 'storageFull' }));
 });
 
 test('a camera error with free space is reported as captureFailed', async () => {
-  expect(await shootWith(() => Promise.reject(new Error('No image')))).toEqual(
+  expect(await takeShotWithCamera(() => Promise.reject(new Error('No image')))).toEqual(
     err({ type: 'captureFailed' }),
   );
 });

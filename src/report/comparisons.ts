@@ -5,7 +5,7 @@ import { filterByTimePoint, type ReportPhoto, type ReportRecord } from './report
 export type ComparedPhoto = { photo: ReportPhoto; record: ReportRecord };
 
 /** One row of the comparison section. At least one side has a photo. */
-export type PhotoPair = { earlier: ComparedPhoto | null; later: ComparedPhoto | null };
+export type ComparedPair = { earlier: ComparedPhoto | null; later: ComparedPhoto | null };
 
 export type ComparedCharge = {
   record: ReportRecord;
@@ -22,14 +22,14 @@ export type Comparison = {
   /** The Before-move-out records that link to `firstRecord`. */
   retakeRecords: ReportRecord[];
   charges: ComparedCharge[];
-  photoPairs: PhotoPair[];
+  photoPairs: ComparedPair[];
 };
 
-type Spot = Pick<Comparison, 'firstRecord' | 'retakeRecords'> & { chargeRecords: ReportRecord[] };
+type ReportSpot = Pick<Comparison, 'firstRecord' | 'retakeRecords'> & { chargeRecords: ReportRecord[] };
 
 /** Spots with a charge come first, in the order of their charges; the others follow in record order. */
 export function buildComparisons(records: readonly ReportRecord[]): Comparison[] {
-  const getRank = (spot: Spot): number => spot.chargeRecords[0]?.number ?? records.length + 1;
+  const getRank = (spot: ReportSpot): number => spot.chargeRecords[0]?.number ?? records.length + 1;
   const spots = records
     .filter((record) => record.earlierRecords.length === 0 && record.laterRecords.length > 0)
     .map(createSpot)
@@ -49,7 +49,7 @@ export function buildComparisons(records: readonly ReportRecord[]): Comparison[]
   });
 }
 
-function createSpot(firstRecord: ReportRecord): Spot {
+function createSpot(firstRecord: ReportRecord): ReportSpot {
   return {
     firstRecord,
     retakeRecords: filterByTimePoint(firstRecord.laterRecords, 'preMoveOut'),
@@ -57,7 +57,10 @@ function createSpot(firstRecord: ReportRecord): Spot {
   };
 }
 
-function pairPhotos({ firstRecord, retakeRecords }: Spot, charges: readonly ComparedCharge[]): PhotoPair[] {
+function pairPhotos(
+  { firstRecord, retakeRecords }: ReportSpot,
+  charges: readonly ComparedCharge[],
+): ComparedPair[] {
   const firstPhotos = listPhotos([firstRecord]);
   if (firstRecord.timePoint !== 'moveIn') return pairInOrder([], firstPhotos);
 
@@ -91,7 +94,7 @@ function listPhotos(records: readonly ReportRecord[]): ComparedPhoto[] {
 function pairInOrder(
   earlierPhotos: readonly ComparedPhoto[],
   laterPhotos: readonly ComparedPhoto[],
-): PhotoPair[] {
+): ComparedPair[] {
   return Array.from({ length: Math.max(earlierPhotos.length, laterPhotos.length) }, (_, index) => ({
     earlier: earlierPhotos[index] ?? null,
     later: laterPhotos[index] ?? null,

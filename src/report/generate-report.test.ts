@@ -132,7 +132,7 @@ describe('cancellation', () => {
     expect(fixture.services.reportMutex.isLocked()).toBe(false);
   });
 
-  test('lets the screen sleep again', async () => {
+  test('releases the wake lock', async () => {
     await cancelDuringSlowPrint();
     expect(fixture.device.system.wakeLockCount).toBe(0);
   });

@@ -34,7 +34,7 @@ export async function generateReport(
   selection: ReportSelection,
   options: ReportOptions = {},
 ): Promise<Result<ReportFile, ReportError>> {
-  const allowScreenSleep = services.system.keepScreenAwake();
+  const releaseWakeLock = services.system.keepScreenAwake();
   let session: PrintSession | undefined;
   try {
     const { status } = summarizeReport(services, selection);
@@ -45,7 +45,7 @@ export async function generateReport(
     return err(toReportError(cause));
   } finally {
     session?.close();
-    allowScreenSleep();
+    releaseWakeLock();
   }
 }
 

@@ -22,7 +22,7 @@ export async function openPrintSession(
   { fileStorage, printer, reportMutex }: Pick<Services, 'fileStorage' | 'printer' | 'reportMutex'>,
   signal: AbortSignal | undefined,
 ): Promise<PrintSession> {
-  async function waitFor<Value>(
+  async function awaitWithTimeout<Value>(
     promise: Promise<Value>,
     timeoutMs: number,
     type: 'busy' | 'timeout',
@@ -40,7 +40,7 @@ export async function openPrintSession(
 
   async function runStep<Value>(step: () => Promise<Value>): Promise<Value> {
     if (signal?.aborted) throw new ReportFailure({ type: 'cancelled' });
-    return waitFor(step(), STEP_TIMEOUT_MS, 'timeout');
+    return awaitWithTimeout(step(), STEP_TIMEOUT_MS, 'timeout');
   }
 
   async function printToBytes(html: string): Promise<Uint8Array> {
@@ -53,10 +53,12 @@ export async function openPrintSession(
   }
 
   const acquisition = reportMutex.acquire();
-  const releaseMutex = await waitFor(acquisition, PRINTER_WAIT_TIMEOUT_MS, 'busy').catch((error: unknown) => {
-    void acquisition.then((release) => release());
-    throw error;
-  });
+  const releaseMutex = await awaitWithTimeout(acquisition, PRINTER_WAIT_TIMEOUT_MS, 'busy').catch(
+    (error: unknown) => {
+      void acquisition.then((release) => release());
+      throw error;
+    },
+  );
 
   let lastPrint: Promise<unknown> = Promise.resolve();
   return {

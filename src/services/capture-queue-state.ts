@@ -6,7 +6,7 @@ export type CaptureQueueState = {
   mutex: Mutex;
   /** Shots whose raw file the camera has not delivered yet. */
   capturingIds: Set<string>;
-  /** Shots whose raw file could not be decoded. The queue passes over them until a retry. */
+  /** Shots whose raw file could not be decoded. The queue skips them until a retry. */
   unreadableIds: Set<string>;
   /** Raw files that are still in the cache directory because their move failed. */
   unmovedFileUris: Map<string, string>;

@@ -2,7 +2,7 @@ import { MS_PER_DAY, MS_PER_MINUTE } from '@/domain/date-time';
 
 import type { FakeDevice } from '../../test/fakes/fake-device';
 import { createFakeDevice } from '../../test/helpers/fake-device';
-import { createExportFileUri, removeExpiredExports, shareExportFile } from './export-files';
+import { createExportFileUri, deleteExpiredExports, shareExportFile } from './export-files';
 
 let device: FakeDevice;
 let uri: string;
@@ -14,7 +14,7 @@ beforeEach(() => {
 
 function isKeptAfter(durationMs: number): boolean {
   device.system.advanceTime(durationMs);
-  removeExpiredExports(device);
+  deleteExpiredExports(device);
   return device.fileStorage.exists(uri);
 }
 

@@ -24,7 +24,7 @@ export function createExportFileUri({ fileStorage, system }: ExportServices, fil
   return fileStorage.getCacheUri(`${directoryPath}/${fileName}`);
 }
 
-/** Deletes an export that was never shared. After a failure, `removeExpiredExports` deletes it later. */
+/** Deletes an export that was never shared. After a failure, `deleteExpiredExports` deletes it later. */
 export function discardExportFile(fileStorage: FileStorage, exportFileUri: string): void {
   Result.fromThrowable(() => fileStorage.deleteDirectory(getParentUri(exportFileUri)))();
 }
@@ -47,7 +47,7 @@ export async function shareExportFile(
 }
 
 /** Deletes the exports that were neither created nor shared in the last day. A failure is retried by the next call. */
-export function removeExpiredExports({ fileStorage, system }: ExportServices): void {
+export function deleteExpiredExports({ fileStorage, system }: ExportServices): void {
   const expiryTimeMs = system.getCurrentTime().getTime() - EXPORT_RETENTION_MS;
   const listDirectory = Result.fromThrowable((uri: string) => fileStorage.listDirectory(uri));
   const deleteDirectory = Result.fromThrowable((uri: string) => fileStorage.deleteDirectory(uri));

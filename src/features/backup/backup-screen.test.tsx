@@ -83,7 +83,7 @@ describe('saving', () => {
     expect(tenancy.device.documentPicker.savedFiles).toEqual([]);
   });
 
-  test('leaving the screen cancels the backup and lets the screen sleep', async () => {
+  test('leaving the screen cancels the backup and releases the wake lock', async () => {
     await startSlowBackup();
 
     await pressControl('button', 'Back');

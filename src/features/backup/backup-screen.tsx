@@ -18,7 +18,7 @@ import { ScreenHeader } from '@/components/screen-header';
 import { SectionLabel } from '@/components/section-label';
 import { formatFileSize } from '@/i18n/formatters';
 
-import { BackupHistory } from './backup-history';
+import { BackupHistoryList } from './backup-history-list';
 import { BackupOutcome } from './backup-outcome';
 import { BackupScopeCard } from './backup-scope-card';
 import { FactList } from './fact-list';
@@ -46,8 +46,8 @@ export function BackupScreen(): ReactElement {
       <ScreenHeader title={t('backup.save.title')} />
       {outcome === null ? (
         // The key scrolls back to the top, where an error appears.
-        <ScreenBody key={task.error?.type ?? 'form'} footer={<ExportActions {...backupExport} />}>
-          <ExportForm {...backupExport} />
+        <ScreenBody key={task.error?.type ?? 'form'} footer={<BackupActions {...backupExport} />}>
+          <BackupForm {...backupExport} />
         </ScreenBody>
       ) : (
         <ScreenBody
@@ -67,7 +67,7 @@ export function BackupScreen(): ReactElement {
   );
 }
 
-function ExportForm({
+function BackupForm({
   task,
   scope,
   unsavedPhotoCount,
@@ -114,7 +114,7 @@ function ExportForm({
           message={t('backup.save.unsavedPhotos.message')}
         />
       )}
-      <BackupHistory />
+      <BackupHistoryList />
       {rawDataExport && <SetAsideData rawDataExport={rawDataExport} isDisabled={task.isRunning} />}
       <SectionLabel label={t('backup.save.notes.title')} />
       <FactList facts={notes} />
@@ -122,7 +122,7 @@ function ExportForm({
   );
 }
 
-function ExportActions({ task, rawDataExport, exportBackup }: BackupExport): ReactElement {
+function BackupActions({ task, rawDataExport, exportBackup }: BackupExport): ReactElement {
   const { t } = useTranslation();
   const phases = rawDataExport?.isRunning ? RAW_DATA_PHASES : EXPORT_PHASES;
   if (task.progress !== null)

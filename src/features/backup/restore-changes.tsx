@@ -26,7 +26,7 @@ const ADDITIONS = [
   { key: 'recordLinks', icon: Link },
 ] as const;
 
-const EXCEPTIONS = [
+const SPECIAL_CASES = [
   { key: 'repairedPhotoCount', icon: Wrench },
   { key: 'differingRecordCount', icon: ShieldCheck },
   { key: 'overLimitPhotoCount', icon: SquareStack },
@@ -50,13 +50,15 @@ export function RestoreChanges({
       value: `+${formatNumber(summary.addedCounts[key])}`,
     }),
   );
-  const exceptionFacts: Fact[] = EXCEPTIONS.filter(({ key }) => summary[key] > 0).map(({ key, icon }) => ({
-    key,
-    icon,
-    label: t(`backup.changes.${key}.label`),
-    description: t(`backup.changes.${key}.description`),
-    value: formatNumber(summary[key]),
-  }));
+  const specialCaseFacts: Fact[] = SPECIAL_CASES.filter(({ key }) => summary[key] > 0).map(
+    ({ key, icon }) => ({
+      key,
+      icon,
+      label: t(`backup.changes.${key}.label`),
+      description: t(`backup.changes.${key}.description`),
+      value: formatNumber(summary[key]),
+    }),
+  );
   const noChangeFact: Fact = {
     key: 'none',
     icon: Check,
@@ -68,7 +70,7 @@ export function RestoreChanges({
       <SectionLabel label={t(`backup.changes.${stage}`)} />
       <FactList
         facts={
-          hasChanges(summary) ? [...exceptionFacts, ...additionFacts] : [noChangeFact, ...exceptionFacts]
+          hasChanges(summary) ? [...specialCaseFacts, ...additionFacts] : [noChangeFact, ...specialCaseFacts]
         }
       />
     </>

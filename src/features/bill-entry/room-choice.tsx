@@ -15,7 +15,7 @@ type RoomChoiceProps = {
   onChange(roomId: string | null): void;
 };
 
-/** Chips in place of a sheet, so that a room takes one tap and the keyboard stays open. They collapse to a row. */
+/** Chips instead of a sheet, so that a room takes one tap and the keyboard stays open. They collapse to a row. */
 export function RoomChoice({ rooms, roomId, isInitiallyOpen, onChange }: RoomChoiceProps): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(isInitiallyOpen);

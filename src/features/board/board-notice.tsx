@@ -4,7 +4,7 @@ import { listPendingCaptures } from '@/database/pending-captures';
 import { BackupReminderCard } from '@/features/backup/backup-reminder-card';
 import { PendingCaptureBanner } from '@/features/capture/pending-capture-banner';
 import { useDatabaseQuery } from '@/features/data/use-database-query';
-import { DraftCards } from '@/features/record-editor/draft-cards';
+import { OfferedDraftsCard } from '@/features/record-editor/offered-drafts-card';
 import { useOfferedDrafts } from '@/features/record-editor/use-offered-drafts';
 import { getCaptureFailures } from '@/photos/capture-queue';
 
@@ -17,6 +17,6 @@ export function BoardNotice({ residenceId }: { residenceId: string }): ReactElem
   });
 
   if (hasFailedCaptures) return <PendingCaptureBanner />;
-  if (hasDrafts) return <DraftCards residenceId={residenceId} />;
+  if (hasDrafts) return <OfferedDraftsCard residenceId={residenceId} />;
   return <BackupReminderCard />;
 }

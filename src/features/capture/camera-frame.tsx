@@ -154,7 +154,7 @@ export function CameraFrame({ shutter, ...props }: CameraFrameProps): ReactEleme
   );
 }
 
-/** Returns the largest 3:4 size that leaves room for the header and the controls. */
+/** Returns the largest 3:4 size that leaves space for the header and the controls. */
 function useViewfinderSize(bottomMargin: number): Size {
   const { fontScale, ...windowSize } = useWindowDimensions();
   const insets = useSafeAreaInsets();

@@ -13,7 +13,7 @@ import { getRoomName, joinLabels } from '@/i18n/labels';
 
 import { CameraFrame, type CameraContent } from './camera-frame';
 import { LabelHint, PartStrip, SymptomStrip } from './label-controls';
-import { getRoomStatus } from './room-status';
+import { getRoomStatusLabel } from './room-status';
 import type { CameraAction } from './shutter-bar';
 import type { CaptureFlow } from './use-capture-flow';
 import { useDateHint } from './use-date-hint';
@@ -67,7 +67,7 @@ export function CaptureCamera({ flow }: { flow: CaptureFlow }): ReactElement {
             value: getRoomId(option),
             label: getRoomName(t, option.room),
             icon: getRoomIcon(option.room),
-            detail: getRoomStatus(t, option),
+            detail: getRoomStatusLabel(t, option),
           }))}
           value={getRoomId(roomPlan)}
           onSelect={selectRoom}
@@ -89,7 +89,7 @@ function getProgressLabel(
     : t('capture.retakeProgress', { position: references.indexOf(reference) + 1, total: references.length });
 }
 
-/** Undefined in the last room with work left, where the button is Done. */
+/** Undefined in the last incomplete room, where the button is Done. */
 function getContinuousAction(t: TFunction, flow: CaptureFlow): CameraAction | undefined {
   if (flow.isShootingNewDamage) {
     return {

@@ -68,12 +68,12 @@ function CaptureRun({ plan, firstRoomPlan, firstStep }: CaptureRunProps): ReactE
   const flow = useCaptureFlow(plan, firstRoomPlan, firstStep);
   const shouldLeave = flow.isFinished && plan.retakeRecordId !== null;
 
-  const leave = useEffectEvent(() => {
+  const leaveCamera = useEffectEvent(() => {
     if (flow.shutter.shots.length > 0) showSuccess(t('capture.retakeSaved'));
     navigateBack();
   });
   useEffect(() => {
-    if (shouldLeave) leave();
+    if (shouldLeave) leaveCamera();
   }, [shouldLeave]);
 
   if (shouldLeave) return <Screen>{null}</Screen>;

@@ -22,14 +22,14 @@ import {
   findStepInRooms,
   getRoomId,
   getRoomStep,
-  hasWorkLeft,
+  isRoomIncomplete,
   type RoomPlan,
 } from '@/domain/capture-plan';
 import { getRoomName, joinLabels } from '@/i18n/labels';
 
 import type { Shot } from './load-shots';
 import { PendingCaptureBanner } from './pending-capture-banner';
-import { getRoomStatus } from './room-status';
+import { getRoomStatusLabel } from './room-status';
 import { ShotImage } from './shot-image';
 import type { CaptureFlow } from './use-capture-flow';
 import { useDateHint } from './use-date-hint';
@@ -40,7 +40,7 @@ export function CaptureSummary({ flow }: { flow: CaptureFlow }): ReactElement {
   const { plan, shutter } = flow;
   const { shots } = shutter;
   const dateHint = useDateHint(plan);
-  const openRooms = plan.rooms.filter(hasWorkLeft);
+  const incompleteRooms = plan.rooms.filter(isRoomIncomplete);
   const skippedCount = plan.rooms.reduce((sum, roomPlan) => sum + countReferences(roomPlan, 'skipped'), 0);
   const title =
     shots.length > 0 ? t('capture.summary.title', { count: shots.length }) : t('capture.summary.noPhotos');
@@ -65,8 +65,8 @@ export function CaptureSummary({ flow }: { flow: CaptureFlow }): ReactElement {
             {joinLabels(t, [plan.residence.name, t(`terms.timePoint.${plan.timePoint}`)])}
           </AppText>
           <AppText variant="label" color={plan.timePoint} isCentered>
-            {openRooms.length > 0
-              ? t('capture.summary.roomsLeft', { count: openRooms.length })
+            {incompleteRooms.length > 0
+              ? t('capture.summary.roomsLeft', { count: incompleteRooms.length })
               : t('capture.summary.noRoomsLeft')}
           </AppText>
         </View>
@@ -87,7 +87,7 @@ export function CaptureSummary({ flow }: { flow: CaptureFlow }): ReactElement {
             </ListGroup>
           </>
         )}
-        {(openRooms.length > 0 || skippedCount > 0) && (
+        {(incompleteRooms.length > 0 || skippedCount > 0) && (
           <>
             <SectionLabel label={t('capture.summary.remaining')} />
             <ListGroup>
@@ -99,11 +99,11 @@ export function CaptureSummary({ flow }: { flow: CaptureFlow }): ReactElement {
                   onPress={() => flow.goToStep(findStepInRooms(plan.rooms, 'skipped'))}
                 />
               )}
-              {openRooms.map((roomPlan) => (
+              {incompleteRooms.map((roomPlan) => (
                 <ListRow
                   key={getRoomId(roomPlan)}
                   label={getRoomName(t, roomPlan.room)}
-                  value={getRoomStatus(t, roomPlan)}
+                  value={getRoomStatusLabel(t, roomPlan)}
                   icon={getRoomIcon(roomPlan.room)}
                   onPress={() => flow.goToStep(getRoomStep(roomPlan))}
                 />

@@ -15,7 +15,7 @@ import { useServices } from '@/services/services-context';
 export function PendingCaptureBanner({ draftKey }: { draftKey?: string }): ReactElement | null {
   const { t } = useTranslation();
   const services = useServices();
-  const confirm = useConfirmation();
+  const requestConfirmation = useConfirmation();
   const { showError } = useFeedback();
   const { unsavedCount, unreadableCaptures } = useDatabaseQuery(
     ['captureFailures', draftKey],
@@ -35,7 +35,7 @@ export function PendingCaptureBanner({ draftKey }: { draftKey?: string }): React
   }
 
   async function discardUnreadableShots(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('capture.unreadable.discardTitle', { count: unreadableCaptures.length }),
       message: t('capture.unreadable.discardMessage'),
       confirmLabel: t('common.discard'),

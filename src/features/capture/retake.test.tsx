@@ -88,7 +88,7 @@ test('a screen reader adjusts the opacity of the overlay', async () => {
   expect(await findOverlay()).toHaveStyle({ opacity: 0.55 });
 });
 
-test('a skip is remembered after a restart', async () => {
+test('a skip persists after a restart', async () => {
   await openRetake();
   await pressControl('button', 'Skip');
 

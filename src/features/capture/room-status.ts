@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import { countReferences, type RoomPlan } from '@/domain/capture-plan';
 
 /** For example "3 to retake", "1 skipped" or "Unrecorded". */
-export function getRoomStatus(t: TFunction, plan: RoomPlan): string {
+export function getRoomStatusLabel(t: TFunction, plan: RoomPlan): string {
   const remainingCount = countReferences(plan, 'remaining');
   if (remainingCount > 0) return t('capture.remainingCount', { count: remainingCount });
   const skippedCount = countReferences(plan, 'skipped');

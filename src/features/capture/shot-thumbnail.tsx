@@ -11,10 +11,10 @@ import { ShotImage } from './shot-image';
 import type { Shutter } from './use-shutter';
 
 const THUMBNAIL_SIZE = 52;
-const FLIGHT_DURATION_MS = 250;
-const FLIGHT_START_SCALE = 3.5;
+const TRANSITION_DURATION_MS = 250;
+const TRANSITION_START_SCALE = 3.5;
 
-/** The last shot with the count of this visit. Each new shot flies in from the viewfinder. */
+/** The last shot with the count of this visit. Each new shot animates in from the viewfinder. */
 export function ShotThumbnail({ shutter, onPress }: { shutter: Shutter; onPress(): void }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
@@ -23,20 +23,20 @@ export function ShotThumbnail({ shutter, onPress }: { shutter: Shutter; onPress(
   const lastShot = shots.at(-1);
 
   const initialTakenCount = useRef(takenCount);
-  // 1 is the start of the flight and 0 the corner. With Reduce Motion, `withTiming` ends at once.
+  // 1 is the start of the transition and 0 the corner. With Reduce Motion, `withTiming` ends at once.
   const distance = useSharedValue(0);
-  const flightStyle = useAnimatedStyle(() => ({
+  const transitionStyle = useAnimatedStyle(() => ({
     transform: [
       { translateX: distance.get() * (width / 2 - THUMBNAIL_SIZE) },
       { translateY: (distance.get() * -height) / 2.5 },
-      { scale: 1 + distance.get() * (FLIGHT_START_SCALE - 1) },
+      { scale: 1 + distance.get() * (TRANSITION_START_SCALE - 1) },
     ],
   }));
 
   useEffect(() => {
     if (takenCount === initialTakenCount.current) return;
     distance.set(1);
-    distance.set(withTiming(0, { duration: FLIGHT_DURATION_MS }));
+    distance.set(withTiming(0, { duration: TRANSITION_DURATION_MS }));
   }, [distance, takenCount]);
 
   const slotStyle = [styles.square, { backgroundColor: colors.surface }];
@@ -47,7 +47,7 @@ export function ShotThumbnail({ shutter, onPress }: { shutter: Shutter; onPress(
       onPress={onPress}
       style={slotStyle}
     >
-      <Animated.View style={[styles.flight, flightStyle]}>
+      <Animated.View style={[styles.transition, transitionStyle]}>
         <ShotImage key={lastShot.photoId} shot={lastShot} contentFit="cover" style={styles.square} />
       </Animated.View>
       <View style={[styles.badge, { backgroundColor: colors.primary }]}>
@@ -61,7 +61,7 @@ export function ShotThumbnail({ shutter, onPress }: { shutter: Shutter; onPress(
 
 const styles = StyleSheet.create({
   square: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radius.thumbnail },
-  flight: { pointerEvents: 'none' },
+  transition: { pointerEvents: 'none' },
   badge: {
     position: 'absolute',
     top: -8,

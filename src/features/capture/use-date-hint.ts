@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { toLocalDateTime } from '@/domain/date-time';
-import { findTimePointMismatch } from '@/domain/time-point-fit';
+import { findTimePointMismatch } from '@/domain/time-point-mismatch';
 import { getTimePointMismatchMessage } from '@/i18n/labels';
 import { useLanguage } from '@/i18n/use-language';
 import { useServices } from '@/services/services-context';

@@ -26,7 +26,7 @@ export function SliderView({ pair, zoom, bounds, shouldShowMarkers }: PairViewPr
   const clipStyle = useAnimatedStyle(() => ({ width: livePosition.get() * width }));
   const gesture = createZoomGesture(zoom, bounds, {
     unzoomedPan: createDividerDrag(divider, width),
-    onSingleTap: ({ x }) => divider.moveTo(x / width),
+    onSingleTap: ({ x }) => divider.setPosition(x / width),
   });
 
   return (
@@ -53,7 +53,7 @@ function DividerHandle({
 }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const { livePosition, settledPosition, moveTo } = divider;
+  const { livePosition, settledPosition, setPosition } = divider;
   const percent = Math.round(settledPosition * 100);
   const positionStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: livePosition.get() * viewportWidth }],
@@ -75,7 +75,9 @@ function DividerHandle({
           aria-valuetext={t('comparison.dividerValue', { percent })}
           accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
           onAccessibilityAction={({ nativeEvent: { actionName } }) =>
-            moveTo(settledPosition + (actionName === 'increment' ? ACCESSIBILITY_STEP : -ACCESSIBILITY_STEP))
+            setPosition(
+              settledPosition + (actionName === 'increment' ? ACCESSIBILITY_STEP : -ACCESSIBILITY_STEP),
+            )
           }
           style={[styles.knob, { backgroundColor: colors.onPhoto }]}
         >

@@ -14,20 +14,20 @@ export type Divider = {
   livePosition: SharedValue<number>;
   settledPosition: number;
   setSettledPosition(position: number): void;
-  moveTo(position: number): void;
+  setPosition(position: number): void;
 };
 
 export function useDivider(): Divider {
   const livePosition = useSharedValue(INITIAL_POSITION);
   const [settledPosition, setSettledPosition] = useState(INITIAL_POSITION);
 
-  function moveTo(position: number): void {
+  function setPosition(position: number): void {
     const clampedPosition = clamp(position, 0, 1);
     livePosition.set(withTiming(clampedPosition, SETTLE_TIMING));
     setSettledPosition(clampedPosition);
   }
 
-  return { livePosition, settledPosition, setSettledPosition, moveTo };
+  return { livePosition, settledPosition, setSettledPosition, setPosition };
 }
 
 export function createDividerDrag(

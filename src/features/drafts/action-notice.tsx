@@ -10,7 +10,7 @@ import { useAnnouncement } from '@/components/use-announcement';
 
 type ActionNoticeProps = { icon: LucideIcon; message: string; actionLabel: string; onPress(): void };
 
-/** A quiet line of status with the button that reverses it. */
+/** A status line with the button that undoes the reported change. */
 export function ActionNotice({ icon, message, actionLabel, onPress }: ActionNoticeProps): ReactElement {
   useAnnouncement(message);
   return (

@@ -19,7 +19,7 @@ export function addCameraWarning(
   return count === 0 ? message : `${message}\n${t('drafts.discard.cameraWarning', { count })}`;
 }
 
-/** Returns a function that asks, discards the draft, and resolves with true when the draft is gone. */
+/** Returns a function that asks, discards the draft, and resolves with true when the draft is deleted. */
 export function useDiscardDraft(): (draftKey: string) => Promise<boolean> {
   const { t } = useTranslation();
   const services = useServices();

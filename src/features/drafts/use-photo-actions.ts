@@ -24,7 +24,7 @@ type PhotoActions = {
   isCameraRefused: boolean;
   takePhotos(maxPhotoCount: number): Promise<void>;
   choosePhotos(selectionLimit: number): Promise<string[]>;
-  /** Asks first when the photo would be lost at once and for good. */
+  /** Asks first when the photo would be deleted immediately and has no copy in the library. */
   removePhoto(photo: PhotoContent): Promise<void>;
   /** Offers to replace or remove an unreadable photo. */
   repairPhoto(photo: PhotoContent): Promise<void>;

@@ -33,7 +33,7 @@ export const routes = {
     params: { ...params, roomId: toRoomParameter(params.roomId) },
   }),
   editRecord: (recordId: string): Href => ({ pathname: '/record-editor', params: { recordId } }),
-  /** Continuous capture; at Before move-out, retake. Without `roomId` it starts at the first room with work left. */
+  /** Continuous capture; at Before move-out, retake. Without `roomId` it starts at the first incomplete room. */
   capture: (params: { timePoint: TimePoint; roomId?: string }): Href => ({ pathname: '/capture', params }),
   /** Retakes the photos of one move-in record. */
   retakeRecord: (retakeRecordId: string): Href => ({ pathname: '/capture', params: { retakeRecordId } }),

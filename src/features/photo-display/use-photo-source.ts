@@ -38,7 +38,7 @@ export function usePhotoSource(fileUri: string, resolution: PhotoResolution): Ph
     return { status: isRebuilt === undefined ? 'loading' : 'unreadable' };
 
   const uri = isPreview ? getPreviewUri(fileStorage, fileUri) : fileStorage.getDocumentUri(fileUri);
-  // After a rebuild there is nothing left to try, so the next error is final.
+  // After a rebuild no fallback remains, so the next error is final.
   const onError = (): void => setErrorCount(isRebuilt ? 2 : errorCount + 1);
   return { status: 'ready', uri: fileStorage.getImageSourceUri(uri), onError };
 }

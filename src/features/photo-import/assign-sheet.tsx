@@ -9,7 +9,7 @@ import { TimePointSwitcher } from '@/components/time-point-switcher';
 import type { DraftPhoto } from '@/domain/photo';
 import type { Residence } from '@/domain/residence';
 import type { TimePoint } from '@/domain/time-point';
-import { findTimePointMismatch } from '@/domain/time-point-fit';
+import { findTimePointMismatch } from '@/domain/time-point-mismatch';
 import { getTimePointMismatchMessage } from '@/i18n/labels';
 import { useLanguage } from '@/i18n/use-language';
 

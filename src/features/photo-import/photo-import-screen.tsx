@@ -36,7 +36,7 @@ export function PhotoImportScreen(): ReactElement | null {
 function PhotoImport({ residence }: { residence: Residence }): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
-  const confirm = useConfirmation();
+  const requestConfirmation = useConfirmation();
   const { showSaveError } = useFeedback();
   const draft = useDatabaseQuery(['importDraft', residence.id], () =>
     loadImportDraft(services, residence.id),
@@ -48,7 +48,7 @@ function PhotoImport({ residence }: { residence: Residence }): ReactElement {
   const hasPhotos = draft.photos.length > 0;
 
   async function discardPhotos(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('photoImport.discard.title'),
       message: t('photoImport.discard.message'),
       confirmLabel: t('common.discard'),

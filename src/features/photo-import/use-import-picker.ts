@@ -15,11 +15,11 @@ export function useImportPicker(residenceId: string): ImportPicker {
   const { t } = useTranslation();
   const services = useServices();
   const navigation = useNavigation();
-  const confirm = useConfirmation();
+  const requestConfirmation = useConfirmation();
   const { runPick, ...task } = usePickTask();
 
   usePreventRemove(task.progress !== null, async ({ data }) => {
-    const shouldStop = await confirm({
+    const shouldStop = await requestConfirmation({
       title: t('photoImport.stop.title'),
       message: t('photoImport.stop.message'),
       confirmLabel: t('photoImport.stop.confirm'),

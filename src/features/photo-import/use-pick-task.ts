@@ -37,12 +37,12 @@ export function usePickTask(): PickTask {
     abortControllerRef.current = new AbortController();
     setIsBusy(true);
     setProblem(null);
-    const allowScreenLock = system.keepScreenAwake();
+    const releaseWakeLock = system.keepScreenAwake();
     const result = await startPick({
       signal: abortControllerRef.current.signal,
       onProgress: (processedCount, totalCount) => setProgress({ processedCount, totalCount }),
     });
-    allowScreenLock();
+    releaseWakeLock();
     abortControllerRef.current = null;
     setIsBusy(false);
     setProgress(null);

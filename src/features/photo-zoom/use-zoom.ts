@@ -15,7 +15,7 @@ export type Zoom = {
   isZoomed: boolean;
   /** For gestures, which animate `liveTransform` themselves. */
   setSettledTransform(transform: ZoomTransform): void;
-  animateTo(transform: ZoomTransform): void;
+  animateTransform(transform: ZoomTransform): void;
   resetZoom(): void;
 };
 
@@ -24,7 +24,7 @@ export function useZoom(): Zoom {
   const liveTransform = useSharedValue(IDENTITY_TRANSFORM);
   const [settledTransform, setSettledTransform] = useState(IDENTITY_TRANSFORM);
 
-  function animateTo(transform: ZoomTransform): void {
+  function animateTransform(transform: ZoomTransform): void {
     liveTransform.set(withTiming(transform, SETTLE_TIMING));
     setSettledTransform(transform);
   }
@@ -34,7 +34,7 @@ export function useZoom(): Zoom {
     settledTransform,
     isZoomed: settledTransform.scale > 1,
     setSettledTransform,
-    animateTo,
-    resetZoom: () => animateTo(IDENTITY_TRANSFORM),
+    animateTransform,
+    resetZoom: () => animateTransform(IDENTITY_TRANSFORM),
   };
 }

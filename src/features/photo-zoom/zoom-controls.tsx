@@ -39,16 +39,16 @@ type ZoomControlsProps = { zoom: Zoom; bounds: ZoomBounds; style?: StyleProp<Vie
 export function ZoomControls({ zoom, bounds, style }: ZoomControlsProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const { settledTransform, isZoomed, animateTo } = zoom;
+  const { settledTransform, isZoomed, animateTransform } = zoom;
 
-  function scaleBy(factor: number): void {
-    animateTo(scaleTransform(settledTransform, factor, getCenter(bounds.viewportSize), bounds));
+  function scaleZoom(factor: number): void {
+    animateTransform(scaleTransform(settledTransform, factor, getCenter(bounds.viewportSize), bounds));
   }
 
   function revealDirection(direction: Direction): void {
     const { x, y } = DIRECTION_VECTORS[direction];
     const { width, height } = bounds.viewportSize;
-    animateTo(
+    animateTransform(
       panTransform(settledTransform, { x: -x * width * PAN_STEP, y: -y * height * PAN_STEP }, bounds),
     );
   }
@@ -70,14 +70,14 @@ export function ZoomControls({ zoom, bounds, style }: ZoomControlsProps): ReactE
         label={t('photoViewer.zoomOut')}
         background="transparent"
         isDisabled={!isZoomed}
-        onPress={() => scaleBy(1 / ZOOM_STEP_FACTOR)}
+        onPress={() => scaleZoom(1 / ZOOM_STEP_FACTOR)}
       />
       <IconButton
         icon={ZoomIn}
         label={t('photoViewer.zoomIn')}
         background="transparent"
         isDisabled={settledTransform.scale >= MAX_ZOOM_SCALE}
-        onPress={() => scaleBy(ZOOM_STEP_FACTOR)}
+        onPress={() => scaleZoom(ZOOM_STEP_FACTOR)}
       />
     </View>
   );

@@ -36,7 +36,7 @@ export function createZoomGesture(
   bounds: ZoomBounds,
   { unzoomedPan, onSingleTap, isDoubleTapEnabled = true }: ZoomGestureOptions = {},
 ): ComposedGesture {
-  const settleAt = (transform: ZoomTransform): void => {
+  const settleTransform = (transform: ZoomTransform): void => {
     'worklet';
     liveTransform.set(withTiming(transform, SETTLE_TIMING));
     scheduleOnRN(setSettledTransform, transform);
@@ -50,7 +50,7 @@ export function createZoomGesture(
     .onEnd(() => {
       'worklet';
       // The pan may have ended first. This stops its momentum, so that both transforms stay equal.
-      settleAt(liveTransform.get());
+      settleTransform(liveTransform.get());
     });
 
   const pan = Gesture.Pan()
@@ -62,7 +62,7 @@ export function createZoomGesture(
     .onEnd(({ velocityX, velocityY }) => {
       'worklet';
       const momentum = { x: velocityX * MOMENTUM_SECONDS, y: velocityY * MOMENTUM_SECONDS };
-      settleAt(panTransform(liveTransform.get(), momentum, bounds));
+      settleTransform(panTransform(liveTransform.get(), momentum, bounds));
     });
 
   const doubleTap = Gesture.Tap()
@@ -70,7 +70,7 @@ export function createZoomGesture(
     .onStart(({ x, y }) => {
       'worklet';
       const isZoomedIn = liveTransform.get().scale > 1;
-      settleAt(
+      settleTransform(
         isZoomedIn
           ? IDENTITY_TRANSFORM
           : scaleTransform(IDENTITY_TRANSFORM, DOUBLE_TAP_SCALE, { x, y }, bounds),

@@ -9,7 +9,7 @@ export type StoreAction = 'purchase' | 'restore';
 export type PurchaseMessage = {
   toastTitle: string;
   toastType: 'success' | 'error' | 'info';
-  /** Says how to go on. It stays on the screen, since a toast is brief and Android truncates it. */
+  /** The next step. It stays on the screen, since a toast is brief and Android truncates it. */
   hint: string | null;
 };
 

@@ -4,7 +4,7 @@ import { useForegroundEffect } from '@/components/use-foreground-effect';
 import { subscribeToPurchases, verifyEntitlement } from '@/purchases/sync-entitlement';
 import { useServices } from '@/services/services-context';
 
-/** Keeps the cached entitlement in step with the store. Mounted once, at launch. */
+/** Synchronizes the cached entitlement with the store. Mounted once, at launch. */
 export function usePurchaseSync(): void {
   const services = useServices();
   useEffect(() => subscribeToPurchases(services), [services]);

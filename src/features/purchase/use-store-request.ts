@@ -15,7 +15,7 @@ type RequestState = {
   activeAction: StoreAction | null;
   /** True once the active request has taken `SLOW_STORE_THRESHOLD_MS`. */
   isSlow: boolean;
-  /** How to go on after the last request, when it did not unlock. */
+  /** The next step after the last request, when it did not unlock. */
   hint: string | null;
 };
 

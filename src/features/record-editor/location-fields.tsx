@@ -13,7 +13,7 @@ import type { PhotoContent } from '@/domain/photo';
 import type { RecordForm } from '@/domain/record-form';
 import type { Room } from '@/domain/room';
 import { getRoomParts, WHOLE_HOME_PARTS, type RoomPart } from '@/domain/room-part';
-import { findTimePointMismatch } from '@/domain/time-point-fit';
+import { findTimePointMismatch } from '@/domain/time-point-mismatch';
 import { useDatabaseQuery } from '@/features/data/use-database-query';
 import { countLinksRemovedByMove } from '@/features/record-selection/move-condition-records';
 import { getRoomName, getTimePointMismatchMessage } from '@/i18n/labels';

@@ -20,7 +20,7 @@ type RecordEditor = {
   form: UseFormReturn<RecordForm>;
   session: DraftSession;
   scrollRef: RefObject<KeyboardAwareScrollViewRef | null>;
-  /** True from a successful save or deletion until the screen is gone. */
+  /** True from a successful save or deletion until the screen unmounts. */
   isClosing: boolean;
   scrollToPhotos(): void;
   saveRecord(): Promise<void>;

@@ -25,7 +25,7 @@ export function loadResidenceSummaries({ database }: Pick<Services, 'database'>)
   }));
 }
 
-/** Prefers the living room, by which a home is recognised most easily. */
+/** Prefers the living room, by which a residence is recognised most easily. */
 function findCoverPhoto(database: Database, residenceId: string): Photo | null {
   const livingRoom = listRooms(database, residenceId).find(({ kind }) => kind === 'living');
   const coverPhotos = [

@@ -12,7 +12,7 @@ import { deleteEmptyRoom, isRoomEmpty } from './room-commands';
 export function useDeleteRoom(): (room: Room) => Promise<boolean> {
   const { t } = useTranslation();
   const services = useServices();
-  const askConfirmation = useConfirmation();
+  const requestConfirmation = useConfirmation();
   const { showSuccess, showError } = useFeedback();
 
   return async (room) => {
@@ -26,7 +26,7 @@ export function useDeleteRoom(): (room: Room) => Promise<boolean> {
       return false;
     }
 
-    const isConfirmed = await askConfirmation({
+    const isConfirmed = await requestConfirmation({
       title: t('roomManagement.deleteTitle', { room: roomName }),
       message: t('roomManagement.deleteMessage'),
       confirmLabel: t('common.delete'),

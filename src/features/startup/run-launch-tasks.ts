@@ -2,7 +2,7 @@ import { deleteStaleWorkDirectories } from '@/backup/work-directory';
 import { processPendingFileDeletions } from '@/photos/file-cleanup';
 import { recoverInterruptedShot } from '@/photos/recover-shot';
 import { deleteStaleTemporaryFiles } from '@/photos/temporary-files';
-import { removeExpiredExports } from '@/services/export-files';
+import { deleteExpiredExports } from '@/services/export-files';
 import type { Services } from '@/services/services';
 
 /** Cleans up after the previous process. Runs once per process, before any import, report or backup starts. */
@@ -11,5 +11,5 @@ export function runLaunchTasks(services: Services): void {
   recoverInterruptedShot(services);
   deleteStaleTemporaryFiles(services.fileStorage);
   void processPendingFileDeletions(services);
-  removeExpiredExports(services);
+  deleteExpiredExports(services);
 }

@@ -5,7 +5,7 @@ import {
   type ComparedCharge,
   type ComparedPhoto,
   type Comparison,
-  type PhotoPair,
+  type ComparedPair,
 } from '../comparisons';
 import { createBlocks, type Block, type Fragment, type Heading } from '../layout/paginate';
 import type { ReportModel } from '../report-model';
@@ -54,7 +54,7 @@ function createChargeDetails(locale: ReportLocale, charge: ComparedCharge): Frag
   return createDetails(formatAmount(locale, record), joinLabels(t, [item, sharedNote]));
 }
 
-function createPairRow(locale: ReportLocale, { earlier, later }: PhotoPair): Fragment {
+function createPairRow(locale: ReportLocale, { earlier, later }: ComparedPair): Fragment {
   const createCell = (side: ComparedPhoto | null, otherSide: ComparedPhoto | null): Fragment =>
     side === null
       ? createAbsentPhotoCell(

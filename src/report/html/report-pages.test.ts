@@ -88,7 +88,7 @@ test('an amount of 0 is shown', () => {
   expect(getRecordText({ claimAmountYen: 0 })).toContain('Claimed amount ¥0');
 });
 
-test('a marker is placed by its fractions of the photo', () => {
+test('a marker is positioned by its fractions of the photo', () => {
   const record = createSourceRecord('record', {
     photos: [{ width: 200, height: 100, markers: [{ x: 0.25, y: 0.5, radius: 0.1 }] }],
   });

@@ -2,7 +2,7 @@ import { countDaysBetween, getDatePart, type LocalDate, type LocalDateTime } fro
 import type { Residence } from './residence';
 import type { TimePoint } from './time-point';
 
-/** Viewings, key handover and late discoveries put honest photos some weeks away from the tenancy dates. */
+/** A correctly filed photo, from a viewing or of late-found damage, can be weeks from the tenancy dates. */
 const TOLERANCE_DAYS = 90;
 
 export type TimePointMismatch = {

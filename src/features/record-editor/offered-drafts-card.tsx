@@ -21,7 +21,7 @@ import type { OfferedDraft } from './list-offered-drafts';
 import { useOfferedDrafts } from './use-offered-drafts';
 
 /** One card with a row for each draft of the residence. Renders nothing when there is none. */
-export function DraftCards({ residenceId }: { residenceId: string }): ReactElement | null {
+export function OfferedDraftsCard({ residenceId }: { residenceId: string }): ReactElement | null {
   const offeredDrafts = useOfferedDrafts(residenceId);
   if (offeredDrafts.length === 0) return null;
   return (

@@ -10,7 +10,7 @@ import { formatTimestamp } from './backup-labels';
 import { FactList, type Fact } from './fact-list';
 import { useBackupStatus } from './use-backup-status';
 
-export function BackupHistory(): ReactElement {
+export function BackupHistoryList(): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { lastSavedAt, lastSharedAt, changedRecordCount } = useBackupStatus();

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { TIME_POINTS } from './time-point';
-import { findTimePointMismatch } from './time-point-fit';
+import { findTimePointMismatch } from './time-point-mismatch';
 
 const tenancy = { moveInDate: '2023-03-28', moveOutDate: '2027-03-31' };
 
