@@ -43,6 +43,8 @@ function createPhoneProject(platform) {
 module.exports = {
   // A screen test loads the whole app, and some print with Chromium.
   testTimeout: 120_000,
+  // A worker retains each screen test's copy of the app, so it is restarted before it reaches the heap limit.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...sharedOptions,
