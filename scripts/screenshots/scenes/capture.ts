@@ -1,14 +1,11 @@
 import type { TFunction } from 'i18next';
 import type { Page } from 'playwright-core';
 
+import { pressButton } from '../steps';
 import type { Scene } from '../scene';
 
 const MOVE_IN_URL = '/capture?scenario=fresh&timePoint=moveIn&roomId=kitchen&cameraPhoto=kitchen';
 const RETAKE_URL = '/capture?scenario=demo&timePoint=preMoveOut';
-
-async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name }).last().click();
-}
 
 async function takeShots(page: Page, t: TFunction, shotCount: number): Promise<void> {
   for (let index = 0; index < shotCount; index += 1) {
@@ -63,6 +60,11 @@ export const scenes: Scene[] = [
   { name: 'date-hint', url: '/capture?scenario=demo&timePoint=moveIn&cameraPhoto=entrance' },
   { name: 'crowded', url: '/capture?scenario=crowded&timePoint=preMoveOut&roomId=room2' },
   { name: 'retake', url: MOVE_IN_URL, steps: retakeNewPhoto },
+  {
+    name: 'retake-unaligned',
+    url: '/capture?scenario=demo&retakeRecordId=toilet-in&cameraPhoto=toilet',
+    steps: (page, t) => pressButton(page, t('capture.zoomIn')),
+  },
   {
     name: 'retake-landscape',
     url: '/capture?scenario=demo&retakeRecordId=floor-in&cameraPhoto=floor-scratch-move-out',
