@@ -1,4 +1,4 @@
-import { createLink, createRecord } from '../../test/helpers/spot-records';
+import { createLink, createUnstoredRecord } from '../../test/helpers/unstored-records';
 import type { RecordWithPhotos } from './condition-record';
 import {
   findDefaultPair,
@@ -11,14 +11,14 @@ import {
 } from './photo-comparison';
 import { groupRecordsIntoSpots } from './spot';
 
-const before = createRecord('before', 'moveIn', [{}, {}]);
-const retake = createRecord('retake', 'preMoveOut', [
-  { referencePhotoId: 'before-2' },
-  { referencePhotoId: 'before-1' },
-]);
-const otherBefore = createRecord('otherBefore', 'moveIn');
-const after = createRecord('after', 'preMoveOut');
-const charge = createRecord('charge', 'postBilling');
+const before = createUnstoredRecord('before', { photos: [{}, {}] });
+const retake = createUnstoredRecord('retake', {
+  timePoint: 'preMoveOut',
+  photos: [{ referencePhotoId: 'before-2' }, { referencePhotoId: 'before-1' }],
+});
+const otherBefore = createUnstoredRecord('otherBefore');
+const after = createUnstoredRecord('after', { timePoint: 'preMoveOut' });
+const charge = createUnstoredRecord('charge', { timePoint: 'postBilling' });
 
 function getRecordPhoto(record: RecordWithPhotos, photoIndex = 0): RecordPhoto {
   const photo = record.photos[photoIndex];

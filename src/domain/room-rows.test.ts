@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { createLink } from '../../test/helpers/spot-records';
+import { createLink } from '../../test/helpers/unstored-records';
 import type { RecordLink } from './record-link';
 import { buildRoomRows, type RoomRow } from './room-rows';
 import { listSpotRecords, type SpotRecord } from './spot';

@@ -4,11 +4,11 @@ import type { RecordWithPhotos } from '@/domain/condition-record';
 
 import {
   createReportSource,
-  createSourceRecord,
   reportSelectionArbitrary,
   reportSourceArbitrary,
   WHOLE_SELECTION,
 } from '../../test/helpers/report';
+import { createUnstoredRecord } from '../../test/helpers/unstored-records';
 import { buildComparisons, type Comparison } from './comparisons';
 import { buildReportModel } from './report-model';
 
@@ -22,16 +22,20 @@ function listPhotoIdPairs(comparisons: Comparison[]): (string | null)[][] {
   );
 }
 
-const original = createSourceRecord('original', { photos: [{}, {}] });
-const retake = createSourceRecord('retake', { timePoint: 'preMoveOut' });
-const charge = createSourceRecord('charge', { timePoint: 'postBilling', claimAmountYen: 12_000, photos: [] });
+const original = createUnstoredRecord('original', { photos: [{}, {}] });
+const retake = createUnstoredRecord('retake', { timePoint: 'preMoveOut' });
+const charge = createUnstoredRecord('charge', {
+  timePoint: 'postBilling',
+  claimAmountYen: 12_000,
+  photos: [],
+});
 
 test('records without links are not compared', () => {
   expect(compareRecords([original, retake, charge], [])).toEqual([]);
 });
 
 test('a retake is paired with its reference photo', () => {
-  const pairedRetake = createSourceRecord('retake', {
+  const pairedRetake = createUnstoredRecord('retake', {
     timePoint: 'preMoveOut',
     photos: [{ referencePhotoId: 'original-2' }],
   });
@@ -40,11 +44,11 @@ test('a retake is paired with its reference photo', () => {
 });
 
 test('linked photos without a counterpart follow the pairs, one to a row', () => {
-  const pairedRetake = createSourceRecord('retake', {
+  const pairedRetake = createUnstoredRecord('retake', {
     timePoint: 'preMoveOut',
     photos: [{ referencePhotoId: 'original-1' }],
   });
-  const closeUp = createSourceRecord('closeUp', { timePoint: 'preMoveOut' });
+  const closeUp = createUnstoredRecord('closeUp', { timePoint: 'preMoveOut' });
   const comparisons = compareRecords(
     [original, pairedRetake, closeUp],
     [
@@ -68,7 +72,7 @@ test('linked records without reference photos are paired in photo order', () => 
 });
 
 test('a charge that links only to a move-in record is compared with its own photos', () => {
-  const photographedCharge = createSourceRecord('charge', { timePoint: 'postBilling' });
+  const photographedCharge = createUnstoredRecord('charge', { timePoint: 'postBilling' });
   const comparisons = compareRecords([original, photographedCharge], [['charge', 'original']]);
   expect(listPhotoIdPairs(comparisons)).toEqual([
     ['original-1', 'charge-1'],
@@ -95,7 +99,7 @@ test('a charge on the retake and on its move-in record is listed once', () => {
 });
 
 test('spots with a charge come first', () => {
-  const records = [original, retake, createSourceRecord('charged'), charge];
+  const records = [original, retake, createUnstoredRecord('charged'), charge];
   const comparisons = compareRecords(records, [
     ['retake', 'original'],
     ['charge', 'charged'],

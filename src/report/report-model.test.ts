@@ -2,11 +2,11 @@ import fc from 'fast-check';
 
 import {
   createReportSource,
-  createSourceRecord,
   reportSelectionArbitrary,
   reportSourceArbitrary,
   WHOLE_SELECTION,
 } from '../../test/helpers/report';
+import { createUnstoredRecord } from '../../test/helpers/unstored-records';
 import { buildReportModel, type ReportModel, type ReportSource } from './report-model';
 import type { ReportSelection } from './report-selection';
 
@@ -21,9 +21,9 @@ function expectForEveryModel(
 
 const LINKED_RECORDS = createReportSource(
   [
-    createSourceRecord('charge', { timePoint: 'postBilling', claimAmountYen: 12_000 }),
-    createSourceRecord('retake', { timePoint: 'preMoveOut' }),
-    createSourceRecord('original'),
+    createUnstoredRecord('charge', { timePoint: 'postBilling', claimAmountYen: 12_000 }),
+    createUnstoredRecord('retake', { timePoint: 'preMoveOut' }),
+    createUnstoredRecord('original'),
   ],
   [
     ['charge', 'retake'],
@@ -76,8 +76,8 @@ test('a charge reaches the move-in record through an unselected Before-move-out 
 
 test('bill lines keep their order of entry across rooms', () => {
   const source = createReportSource([
-    createSourceRecord('first', { timePoint: 'postBilling', roomId: null, claimItemName: 'Cleaning' }),
-    createSourceRecord('second', { timePoint: 'postBilling', claimAmountYen: 0 }),
+    createUnstoredRecord('first', { timePoint: 'postBilling', roomId: null, claimItemName: 'Cleaning' }),
+    createUnstoredRecord('second', { timePoint: 'postBilling', claimAmountYen: 0 }),
   ]);
   expect(buildReportModel(source, WHOLE_SELECTION).billLines.map(({ id }) => id)).toEqual([
     'first',

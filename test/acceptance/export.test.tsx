@@ -1,7 +1,8 @@
 import { screen, waitFor } from 'expo-router/testing-library';
 
 import { addResidence } from '../helpers/builders';
-import { createExportFixture, isExportUnlocked, openExportTab, pressControl } from '../helpers/export-screen';
+import { pressButton, pressControl } from '../helpers/controls';
+import { createExportFixture, isExportUnlocked, openExportTab } from '../helpers/export-screen';
 import { advanceTime, exitApp, waitForToast } from '../helpers/render-app';
 import { createTestServices } from '../helpers/test-services';
 
@@ -9,7 +10,7 @@ test('check 6: Generate while locked opens the purchase prompt and makes no PDF'
   const { device } = await createExportFixture();
   await openExportTab(device, 'succeed');
 
-  await pressControl('button', 'Generate PDF');
+  await pressButton('Generate PDF');
 
   expect(device.dialogs.openDialogs).toMatchObject([
     { title: 'Unlock PDF export', buttons: [{ label: 'Cancel' }, { label: 'Purchase · ¥600' }] },
@@ -24,7 +25,7 @@ test('check 8: cancelling the share sheet leaves Export usable, with the selecti
   await openExportTab(device, 'owned');
   await pressControl('checkbox', /^After billing/);
   await pressControl('checkbox', 'Balcony');
-  await pressControl('button', 'Generate PDF');
+  await pressButton('Generate PDF');
   await waitFor(() => expect(device.shareSheet.isOpen).toBe(true));
 
   device.shareSheet.close();
@@ -33,14 +34,14 @@ test('check 8: cancelling the share sheet leaves Export usable, with the selecti
   expect(screen.getByRole('checkbox', { name: /^After billing/ })).not.toBeChecked();
   expect(screen.getByRole('checkbox', { name: 'Balcony' })).not.toBeChecked();
   expect(screen.getByRole('checkbox', { name: 'Kitchen' })).toBeChecked();
-  await pressControl('button', 'Share again');
+  await pressButton('Share again');
   expect(device.shareSheet.sharedFiles).toHaveLength(2);
 });
 
 test('check 11: Restore unlocks Export after a reinstall', async () => {
   const { device } = await createExportFixture();
   await openExportTab(device, 'succeed');
-  await pressControl('button', 'Purchase · ¥600');
+  await pressButton('Purchase · ¥600');
   await waitForToast(device, 'PDF export unlocked');
 
   exitApp(device);
@@ -51,7 +52,7 @@ test('check 11: Restore unlocks Export after a reinstall', async () => {
   await openExportTab(device, 'succeed');
   expect(isExportUnlocked()).toBe(false);
 
-  await pressControl('button', 'Restore purchase');
+  await pressButton('Restore purchase');
 
   await waitFor(() => expect(isExportUnlocked()).toBe(true));
 });

@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
+import { pressButton, pressControl } from '../helpers/controls';
 import { choosePhotos, getAddRecordUrl, takePhoto } from '../helpers/draft-forms';
-import { pressControl } from '../helpers/export-screen';
 import { renderApp, waitForToast } from '../helpers/render-app';
 import { createResidenceFixture } from '../helpers/residence-fixture';
 import { listSavedRecords } from '../helpers/saved-records';
@@ -10,14 +10,14 @@ test('check 2: a Kitchen record with one camera photo makes Kitchen Recorded and
   const fixture = await createResidenceFixture();
   await renderApp({ device: fixture.device });
 
-  await pressControl('button', 'Add a record');
-  await pressControl('button', 'Room, Entrance');
+  await pressButton('Add a record');
+  await pressButton('Room, Entrance');
   await pressControl('radio', 'Kitchen');
   await pressControl('radio', 'Move-in');
   await pressControl('radio', 'Scratch');
   await pressControl('radio', 'High');
   await takePhoto();
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 
   await waitForToast(fixture.device, 'Record saved');
   expect(await screen.findByRole('button', { name: /^Kitchen, Recorded/ })).toBeOnTheScreen();
@@ -37,7 +37,7 @@ test('check 3: saving with no photo and an empty memo is blocked with a message'
   const fixture = await createResidenceFixture();
   await renderApp({ device: fixture.device, url: getAddRecordUrl(fixture.rooms.kitchen.id) });
 
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 
   expect(await screen.findByRole('alert', { name: 'Add a photo or write a memo' })).toBeOnTheScreen();
   expect(listSavedRecords(fixture)).toEqual([]);
@@ -48,9 +48,9 @@ test('check 12: with the camera denied, a banner links to Settings and the picke
   device.camera.mode = 'denied';
   await renderApp({ device, url: getAddRecordUrl(rooms.kitchen.id) });
 
-  await pressControl('button', 'Take photo');
+  await pressButton('Take photo');
   expect(await screen.findByText('Camera access is off')).toBeOnTheScreen();
-  await pressControl('button', 'Open Settings');
+  await pressButton('Open Settings');
   expect(device.system.appSettingsOpenCount).toBe(1);
 
   await choosePhotos(device);

@@ -2,14 +2,15 @@ import { screen, waitFor } from 'expo-router/testing-library';
 
 import type { FakeDevice } from '../fakes/fake-device';
 import { addRecord } from '../helpers/builders';
-import { openExportTab, pressControl } from '../helpers/export-screen';
+import { pressButton } from '../helpers/controls';
+import { openExportTab } from '../helpers/export-screen';
 import { inspectPdf, joinContinuedPages, normalizePdfText, type PrintedPdf } from '../helpers/pdf';
 import { exitApp, renderApp } from '../helpers/render-app';
 import { createReportFixture } from '../helpers/report';
 
 async function generatePdf(device: FakeDevice): Promise<PrintedPdf> {
   await openExportTab(device, 'owned');
-  await pressControl('button', 'Generate PDF');
+  await pressButton('Generate PDF');
   await waitFor(() => expect(device.shareSheet.sharedFiles).toHaveLength(1));
   return inspectPdf(device.shareSheet.sharedFiles[0]!.bytes);
 }

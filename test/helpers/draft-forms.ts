@@ -1,8 +1,8 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import type { FakeDevice } from '../fakes/fake-device';
+import { pressButton } from './controls';
 import { createLibraryPhotos } from './draft-photos';
-import { pressControl } from './export-screen';
 import { advanceTime } from './render-app';
 
 export function getAddRecordUrl(roomId: string, timePoint = 'moveIn'): string {
@@ -20,12 +20,12 @@ export async function typeText(label: string, text: string): Promise<void> {
 
 export async function choosePhotos(device: FakeDevice, photos = createLibraryPhotos(1)): Promise<void> {
   device.photoPicker.queueSelection(photos);
-  await pressControl('button', 'Choose photos');
+  await pressButton('Choose photos');
 }
 
 /** Opens the camera from a form, takes one photo and returns to the form. */
 export async function takePhoto(): Promise<void> {
-  await pressControl('button', 'Take photo');
+  await pressButton('Take photo');
   fireEvent.press(await screen.findByRole('button', { name: 'Shutter', disabled: false }));
   await advanceTime(0);
   fireEvent.press(await screen.findByRole('button', { name: 'Done', disabled: false }));

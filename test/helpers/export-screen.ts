@@ -1,34 +1,24 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import type { FakeDevice } from '../fakes/fake-device';
 import type { StoreMode } from '../fakes/fake-purchase-service';
-import { addRecord, addResidence } from './builders';
+import { addRecord } from './builders';
 import { advanceTime, renderApp } from './render-app';
-import { createTestServices, type TestServices } from './test-services';
-
-export type ExportFixture = TestServices & ReturnType<typeof addResidence>;
+import { createResidenceFixture, type ResidenceFixture } from './residence-fixture';
 
 /** Creates "Test Flat" with a move-in record in the kitchen and a Before-move-out record in the bedroom. */
-export async function createExportFixture(): Promise<ExportFixture> {
-  const { device, services } = await createTestServices();
-  const { residence, rooms } = addResidence(services);
+export async function createExportFixture(): Promise<ResidenceFixture> {
+  const fixture = await createResidenceFixture();
+  const { services, rooms } = fixture;
   addRecord(services, rooms.kitchen, { memo: 'Kitchen memo' });
   addRecord(services, rooms.bedroom, { timePoint: 'preMoveOut', memo: 'Bedroom memo' });
-  return { device, services, residence, rooms };
+  return fixture;
 }
 
 /** With the store mode `owned`, the check at launch unlocks the screen. */
 export async function openExportTab(device: FakeDevice, storeMode: StoreMode): Promise<void> {
   device.purchaseService.mode = storeMode;
   await renderApp({ device, url: '/export' });
-  await advanceTime(0);
-}
-
-export async function pressControl(
-  role: 'button' | 'checkbox' | 'radio',
-  name: string | RegExp,
-): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name }));
   await advanceTime(0);
 }
 

@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 
-import { createBlankRecord, type RecordWithPhotos } from '@/domain/condition-record';
-import type { Photo } from '@/domain/photo';
+import type { RecordWithPhotos } from '@/domain/condition-record';
 import { canLinkRecords } from '@/domain/record-link';
 import type { Room } from '@/domain/room';
 import { TIME_POINTS } from '@/domain/time-point';
@@ -13,9 +12,11 @@ import type { ReportSelection } from '@/report/report-selection';
 import type { FakeDevice } from '../fakes/fake-device';
 import { addResidence } from './builders';
 import { inspectPdf, type PrintedPdf } from './pdf';
+import type { ResidenceFixture } from './residence-fixture';
 import { createTestServices, type TestServices } from './test-services';
+import { createUnstoredRecord } from './unstored-records';
 
-export type ReportFixture = TestServices & ReturnType<typeof addResidence> & { selection: ReportSelection };
+export type ReportFixture = ResidenceFixture & { selection: ReportSelection };
 
 /** Creates a residence without records. `selection` covers all of it, in English, with the comparison. */
 export async function createReportFixture(
@@ -55,35 +56,6 @@ export const WHOLE_SELECTION: ReportSelection = {
   hasComparison: true,
 };
 
-type SourceRecordFields = Partial<Omit<RecordWithPhotos, 'photos'>> & { photos?: Partial<Photo>[] };
-
-/** Returns a move-in record of the living room, with no database row. Its photos' IDs are `<id>-1`, `<id>-2`. */
-export function createSourceRecord(
-  id: string,
-  { photos = [{}], ...fields }: SourceRecordFields = {},
-): RecordWithPhotos {
-  return {
-    ...createBlankRecord(id, { residenceId: 'residence', roomId: 'living', timePoint: 'moveIn' }, TIMESTAMP),
-    ...fields,
-    photos: photos.map((photo, sortOrder) => ({
-      id: `${id}-${sortOrder + 1}`,
-      recordId: id,
-      fileUri: `photos/${id}-${sortOrder + 1}.jpg`,
-      width: 400,
-      height: 300,
-      takenAt: null,
-      utcOffsetMinutes: null,
-      captureSource: 'library',
-      importedAt: TIMESTAMP,
-      markers: [],
-      sortOrder,
-      referencePhotoId: null,
-      isRetakeSkipped: false,
-      ...photo,
-    })),
-  };
-}
-
 /** Each link is a record's ID and the earlier record's ID. */
 export function createReportSource(
   records: RecordWithPhotos[],
@@ -122,7 +94,7 @@ const recordArbitrary = fc.record({
 export const reportSourceArbitrary: fc.Arbitrary<ReportSource> = fc
   .array(fc.tuple(recordArbitrary, fc.array(fc.nat(), { maxLength: 3 })), { maxLength: 30, size: 'max' })
   .map((entries) => {
-    const records = entries.map(([fields], index) => createSourceRecord(`record${index}`, fields));
+    const records = entries.map(([fields], index) => createUnstoredRecord(`record${index}`, fields));
     const links = records.flatMap((record, index) => {
       const candidates = records.filter((candidate) => canLinkRecords(record, candidate));
       const choices = entries[index]?.[1].slice(0, record.timePoint === 'preMoveOut' ? 1 : undefined) ?? [];

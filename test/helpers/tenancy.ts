@@ -1,17 +1,16 @@
 import type { RecordWithPhotos } from '@/domain/condition-record';
 import type { Photo } from '@/domain/photo';
 
-import { addLink, addRecord, addResidence } from './builders';
-import { createTestServices, type TestServices } from './test-services';
+import { addLink, addRecord } from './builders';
+import { createResidenceFixture, type ResidenceFixture } from './residence-fixture';
 
-export type Tenancy = TestServices &
-  ReturnType<typeof addResidence> & {
-    moveInRecord: RecordWithPhotos;
-    moveInPhoto: Photo;
-    retakeRecord: RecordWithPhotos;
-    retakePhoto: Photo;
-    chargeRecord: RecordWithPhotos;
-  };
+export type Tenancy = ResidenceFixture & {
+  moveInRecord: RecordWithPhotos;
+  moveInPhoto: Photo;
+  retakeRecord: RecordWithPhotos;
+  retakePhoto: Photo;
+  chargeRecord: RecordWithPhotos;
+};
 
 export function getFirstPhoto({ id, photos: [photo] }: RecordWithPhotos): Photo {
   if (photo === undefined) throw new Error(`Record ${id} has no photo`);
@@ -20,9 +19,8 @@ export function getFirstPhoto({ id, photos: [photo] }: RecordWithPhotos): Photo 
 
 /** A phone with one kitchen scratch at all three time points: 3 linked records and 2 photos. */
 export async function createTenancy(): Promise<Tenancy> {
-  const phone = await createTestServices();
-  const { services } = phone;
-  const { residence, rooms } = addResidence(services);
+  const fixture = await createResidenceFixture();
+  const { device, services, rooms } = fixture;
   const moveInRecord = addRecord(services, rooms.kitchen, { symptom: 'scratch', memo: '床のキズ' });
   const moveInPhoto = getFirstPhoto(moveInRecord);
   const retakeRecord = addRecord(services, rooms.kitchen, {
@@ -38,7 +36,7 @@ export async function createTenancy(): Promise<Tenancy> {
   addLink(services, retakeRecord, moveInRecord);
   addLink(services, chargeRecord, retakeRecord);
   // The builders' timestamps can run a few milliseconds ahead of the clock.
-  phone.device.system.advanceTime(1000);
+  device.system.advanceTime(1000);
   const retakePhoto = getFirstPhoto(retakeRecord);
-  return { ...phone, residence, rooms, moveInRecord, moveInPhoto, retakeRecord, retakePhoto, chargeRecord };
+  return { ...fixture, moveInRecord, moveInPhoto, retakeRecord, retakePhoto, chargeRecord };
 }

@@ -3,6 +3,8 @@ import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { Dimensions } from 'react-native';
 
 import { addRecord } from '../helpers/builders';
+import { pressShutter } from '../helpers/camera';
+import { pressButton } from '../helpers/controls';
 import {
   countPhotoTiles,
   getAddRecordUrl,
@@ -11,7 +13,6 @@ import {
   typeText,
 } from '../helpers/draft-forms';
 import { createLibraryPhotos } from '../helpers/draft-photos';
-import { pressControl } from '../helpers/export-screen';
 import { advanceTime, answerDialog, renderApp, restartApp } from '../helpers/render-app';
 import { createResidenceFixture, type ResidenceFixture } from '../helpers/residence-fixture';
 import { listSavedRecords } from '../helpers/saved-records';
@@ -27,11 +28,6 @@ beforeEach(async () => {
 async function openEditorWithMemo(): Promise<void> {
   await renderApp({ device: fixture.device, url: getAddRecordUrl(fixture.rooms.kitchen.id) });
   await typeText('Memo', MEMO);
-}
-
-async function pressShutter(): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name: 'Shutter', disabled: false }));
-  await advanceTime(0);
 }
 
 async function expectDraftAfterRestart(expectedPhotoCount: number): Promise<void> {
@@ -58,7 +54,7 @@ test('iNaturalist 1143: a photo just taken for a saved record can be removed', a
   await renderApp({ device: fixture.device, url: getEditRecordUrl(record) });
   await takePhoto();
 
-  await pressControl('button', 'Remove photo 2');
+  await pressButton('Remove photo 2');
   await answerDialog(fixture.device, 'Delete');
 
   await waitFor(() => expect(countPhotoTiles()).toBe(1));
@@ -66,7 +62,7 @@ test('iNaturalist 1143: a photo just taken for a saved record can be removed', a
 
 test('Ground 1067: the form keeps its text when the window rotates in the camera', async () => {
   await openEditorWithMemo();
-  await pressControl('button', 'Take photo');
+  await pressButton('Take photo');
 
   const landscapeWindow = { width: 844, height: 390, scale: 3, fontScale: 1 };
   act(() => Dimensions.set({ window: landscapeWindow, screen: landscapeWindow }));
@@ -79,7 +75,7 @@ test('Ground 1067: the form keeps its text when the window rotates in the camera
 test('ODK Collect 4250: the form and the selection return when Android ends the process behind the picker', async () => {
   await openEditorWithMemo();
   fixture.device.photoPicker.queueSelection(new Promise(() => {}));
-  await pressControl('button', 'Choose photos');
+  await pressButton('Choose photos');
 
   fixture.device.photoPicker.pendingPhotos = createLibraryPhotos(1);
 
@@ -88,7 +84,7 @@ test('ODK Collect 4250: the form and the selection return when Android ends the 
 
 test('Survey123 200: the form and 4 unprocessed shots return after a crash in the camera', async () => {
   await openEditorWithMemo();
-  await pressControl('button', 'Take photo');
+  await pressButton('Take photo');
   fixture.device.imageProcessor.delayMs = 600_000;
   for (let shotIndex = 0; shotIndex < 4; shotIndex += 1) await pressShutter();
 
@@ -101,7 +97,7 @@ test('Expo 29023: a selection that the picker cannot read shows a message and ke
   await openEditorWithMemo();
   fixture.device.photoPicker.mode = 'failing';
 
-  await pressControl('button', 'Choose photos');
+  await pressButton('Choose photos');
 
   expect(await screen.findByRole('alert')).toBeVisible();
   expect(screen.getByLabelText('Memo')).toHaveDisplayValue(MEMO);

@@ -4,6 +4,7 @@ import { unzipSync, zipSync } from 'fflate';
 import type { TFunction } from 'i18next';
 import type { Page } from 'playwright-core';
 
+import { pressButton } from '../steps';
 import type { Scene } from '../scene';
 
 const DEMO_PHOTO_PATH = 'dev/public/demo-photos/balcony.jpg';
@@ -12,10 +13,6 @@ const backupFile = readFileSync('test/reliability/fixtures/backup-v1.zip');
 
 const entriesWithoutLastPhoto = Object.entries(unzipSync(backupFile)).slice(0, -1);
 const incompleteBackupFile = zipSync(Object.fromEntries(entriesWithoutLastPhoto));
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name }).last().click();
-}
 
 async function chooseFile(page: Page, buttonName: string, bytes: Uint8Array): Promise<void> {
   const fileChooser = page.waitForEvent('filechooser');

@@ -3,7 +3,7 @@ import type { Page } from 'playwright-core';
 
 import type { BillPreset } from '@/domain/bill-preset';
 
-import { addDemoPhotos, pressButton } from '../draft-steps';
+import { addDemoPhotos, pressButton } from '../steps';
 import type { Scene } from '../scene';
 
 const URL = '/bill-entry?scenario=demo';

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { Page } from 'playwright-core';
 
-import { addDemoPhotos, chooseFiles, getDemoPhotoPath, keepDraft, pressButton } from '../draft-steps';
+import { addDemoPhotos, chooseFiles, getDemoPhotoPath, keepDraft, pressButton } from '../steps';
 import type { Scene } from '../scene';
 
 const ADD_URL = '/record-editor?scenario=demo&roomId=living&timePoint=moveIn';

@@ -7,8 +7,8 @@ import { storeDraft } from '@/features/drafts/draft-storage';
 
 import { createBackupFile, listCacheFiles, readEntryText } from '../../../test/helpers/backup';
 import { addRecord, addResidence } from '../../../test/helpers/builders';
+import { pressButton } from '../../../test/helpers/controls';
 import { addDraftPhotos } from '../../../test/helpers/draft-photos';
-import { pressControl } from '../../../test/helpers/export-screen';
 import { advanceTime, renderApp, restartApp } from '../../../test/helpers/render-app';
 import { createTenancy, type Tenancy } from '../../../test/helpers/tenancy';
 
@@ -27,7 +27,7 @@ async function openBackupScreen(): Promise<void> {
 async function startSlowBackup(): Promise<void> {
   tenancy.device.archiver.delayPerEntryMs = 1000;
   await openBackupScreen();
-  await pressControl('button', 'Choose where to save');
+  await pressButton('Choose where to save');
   await screen.findByRole('progressbar', { name: 'Making the file' });
 }
 
@@ -35,9 +35,9 @@ describe('saving', () => {
   test('a saved backup is confirmed, and Settings shows nothing new', async () => {
     await openBackupScreen();
 
-    await pressControl('button', 'Choose where to save');
+    await pressButton('Choose where to save');
     expect(await screen.findByText('Backup saved')).toBeVisible();
-    await pressControl('button', 'Done');
+    await pressButton('Done');
 
     expect(await screen.findByRole('button', { name: /^Save a backup, Last saved [^,]+$/ })).toBeVisible();
   });
@@ -58,7 +58,7 @@ describe('saving', () => {
     fileStorage.deleteFile(fileStorage.getDocumentUri(tenancy.moveInPhoto.fileUri));
     await openBackupScreen();
 
-    await pressControl('button', 'Choose where to save');
+    await pressButton('Choose where to save');
 
     expect(await screen.findByText('1 photo could not be included')).toBeVisible();
   });
@@ -67,7 +67,7 @@ describe('saving', () => {
     tenancy.device.documentPicker.mode = 'failing';
     await openBackupScreen();
 
-    await pressControl('button', 'Choose where to save');
+    await pressButton('Choose where to save');
 
     expect(await screen.findByRole('alert')).toHaveTextContent('Could not save to that location');
   });
@@ -75,7 +75,7 @@ describe('saving', () => {
   test('Cancel returns to the buttons with no error and no file', async () => {
     await startSlowBackup();
 
-    await pressControl('button', 'Cancel');
+    await pressButton('Cancel');
     await advanceTime(1000);
 
     expect(screen.getByRole('button', { name: 'Choose where to save' })).toBeEnabled();
@@ -86,7 +86,7 @@ describe('saving', () => {
   test('leaving the screen cancels the backup and releases the wake lock', async () => {
     await startSlowBackup();
 
-    await pressControl('button', 'Back');
+    await pressButton('Back');
     await advanceTime(20_000);
 
     expect(tenancy.device.documentPicker.savedFiles).toEqual([]);
@@ -106,7 +106,7 @@ describe('saving', () => {
     jest.spyOn(tenancy.device.fileStorage, 'getSizeBytes').mockReturnValue(MAX_ARCHIVE_BYTES);
     await openBackupScreen();
 
-    await pressControl('button', 'Choose where to save');
+    await pressButton('Choose where to save');
 
     expect(await screen.findByText(/^Move some records to a new residence/)).toBeVisible();
   });
@@ -121,7 +121,7 @@ describe('saving', () => {
     await openBackupScreen();
 
     fireEvent.press(screen.getByRole('radio', { name: /^Second Flat/ }));
-    await pressControl('button', 'Choose where to save');
+    await pressButton('Choose where to save');
     await screen.findByText('Backup saved');
 
     const manifests = device.documentPicker.savedFiles.map(({ bytes }) =>
@@ -151,9 +151,9 @@ test('the raw data is not offered without a recovery', async () => {
 test('after the share sheet, neither the screen nor Settings claims a backup', async () => {
   await openBackupScreen();
 
-  await pressControl('button', 'Send with another app');
+  await pressButton('Send with another app');
   expect(await screen.findByText('Check that the file arrived')).toBeVisible();
-  await pressControl('button', 'Done');
+  await pressButton('Done');
 
   expect(
     await screen.findByRole('button', { name: 'Save a backup, Not saved yet, 3 new records' }),
@@ -180,7 +180,7 @@ describe('the reminder on the Board', () => {
     await renderApp({ device: tenancy.device });
     expect(screen.getByText(REMINDER)).toBeVisible();
 
-    await pressControl('button', 'Save a backup');
+    await pressButton('Save a backup');
 
     expect(await screen.findByText('Good to know')).toBeVisible();
   });
@@ -189,7 +189,7 @@ describe('the reminder on the Board', () => {
     completeMoveIn();
     await renderApp({ device: tenancy.device });
 
-    await pressControl('button', 'Dismiss');
+    await pressButton('Dismiss');
     await restartApp(tenancy.device);
 
     expect(screen.queryByText(REMINDER)).toBeNull();

@@ -11,7 +11,7 @@ import {
   listCacheFiles,
   readStoredState,
 } from '../../../test/helpers/backup';
-import { pressControl } from '../../../test/helpers/export-screen';
+import { pressButton } from '../../../test/helpers/controls';
 import { advanceTime, renderApp } from '../../../test/helpers/render-app';
 import { createTenancy, type Tenancy } from '../../../test/helpers/tenancy';
 import { createTestServices, type TestServices } from '../../../test/helpers/test-services';
@@ -29,9 +29,9 @@ beforeEach(async () => {
 /** Both Onboarding and Settings have the button. */
 async function chooseFile({ device }: TestServices, bytes: Uint8Array, url = '/'): Promise<void> {
   await renderApp({ device, url });
-  await pressControl('button', 'Restore from a backup');
+  await pressButton('Restore from a backup');
   device.documentPicker.queueFile({ bytes });
-  await pressControl('button', 'Choose a backup file');
+  await pressButton('Choose a backup file');
 }
 
 describe('from Onboarding', () => {
@@ -45,8 +45,8 @@ describe('from Onboarding', () => {
   test('ends on the Board of the restored residence, whose previews are rebuilt', async () => {
     await chooseFile(newPhone, backupFile);
 
-    await pressControl('button', 'Restore');
-    await pressControl('button', 'Go to the Board');
+    await pressButton('Restore');
+    await pressButton('Go to the Board');
 
     expect(await screen.findByText('Test Flat')).toBeVisible();
     expect(screen).toHavePathname('/');
@@ -61,7 +61,7 @@ describe('from Onboarding', () => {
     });
     await chooseFile(newPhone, damagedFile);
 
-    await pressControl('button', 'Restore');
+    await pressButton('Restore');
 
     expect(await screen.findByText('Photos missing or damaged')).toBeVisible();
   });
@@ -69,9 +69,9 @@ describe('from Onboarding', () => {
   test('Cancel during the restore returns to the preview with nothing added', async () => {
     await chooseFile(newPhone, backupFile);
     newPhone.device.archiver.delayPerEntryMs = 1000;
-    await pressControl('button', 'Restore');
+    await pressButton('Restore');
 
-    await pressControl('button', 'Cancel');
+    await pressButton('Cancel');
     await advanceTime(1000);
 
     expect(screen.getByRole('button', { name: 'Restore' })).toBeEnabled();
@@ -81,11 +81,11 @@ describe('from Onboarding', () => {
   test('a failed restore is shown and can be repeated', async () => {
     await chooseFile(newPhone, backupFile);
     newPhone.device.databaseDriver.shouldFailWrites = true;
-    await pressControl('button', 'Restore');
+    await pressButton('Restore');
     expect(await screen.findByRole('alert')).toHaveTextContent('Could not write to this phone’s storage');
 
     newPhone.device.databaseDriver.shouldFailWrites = false;
-    await pressControl('button', 'Restore');
+    await pressButton('Restore');
 
     expect(await screen.findByText('Backup restored')).toBeVisible();
   });
@@ -94,7 +94,7 @@ describe('from Onboarding', () => {
     await chooseFile(newPhone, backupFile);
     await screen.findByText('What will change');
 
-    await pressControl('button', 'Back');
+    await pressButton('Back');
 
     await waitFor(() => expect(listCacheFiles(newPhone.device)).toEqual([]));
   });
@@ -128,7 +128,7 @@ describe('from Settings', () => {
     deleteRecords(oldPhone.services.database, [oldPhone.chargeRecord.id]);
     await chooseFile(oldPhone, backupFile, '/settings');
 
-    await pressControl('button', 'Restore');
+    await pressButton('Restore');
 
     await screen.findByText('Backup restored');
     expect(screen.getByText('Records that differ')).toBeVisible();
@@ -137,9 +137,9 @@ describe('from Settings', () => {
   test('Go to the Board leaves the Settings tab', async () => {
     deleteRecords(oldPhone.services.database, [oldPhone.chargeRecord.id]);
     await chooseFile(oldPhone, backupFile, '/settings');
-    await pressControl('button', 'Restore');
+    await pressButton('Restore');
 
-    await pressControl('button', 'Go to the Board');
+    await pressButton('Go to the Board');
 
     expect(screen).toHavePathname('/');
   });

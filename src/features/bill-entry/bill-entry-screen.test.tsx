@@ -6,8 +6,8 @@ import { listLinksOfResidence } from '@/database/record-links';
 import { routes } from '@/features/navigation/routes';
 
 import { addRecord } from '../../../test/helpers/builders';
+import { pressButton, pressControl } from '../../../test/helpers/controls';
 import { choosePhotos, countPhotoTiles, typeText } from '../../../test/helpers/draft-forms';
-import { pressControl } from '../../../test/helpers/export-screen';
 import { advanceTime, answerDialog, renderApp, restartApp } from '../../../test/helpers/render-app';
 import { createResidenceFixture, type ResidenceFixture } from '../../../test/helpers/residence-fixture';
 import { listSavedRecords } from '../../../test/helpers/saved-records';
@@ -21,7 +21,7 @@ beforeEach(async () => {
 });
 
 async function addLine(preset: string, amountText: string): Promise<void> {
-  await pressControl('button', `Add ${preset}`);
+  await pressButton(`Add ${preset}`);
   await typeText('Amount', amountText);
 }
 
@@ -33,7 +33,7 @@ test('the running total follows the typed amounts', async () => {
 
 test('a preset implies its part and Whole home', async () => {
   await addLine('Key exchange', '15000');
-  await pressControl('button', 'Save');
+  await pressButton('Save');
   expect(listSavedRecords(fixture)).toMatchObject([
     { claimItemName: 'Key exchange', roomId: null, roomPart: 'lock' },
   ]);
@@ -45,22 +45,22 @@ test.each([
 ])('a Wallpaper line renamed to "%s" is saved with the part %p', async (claimItemName, roomPart) => {
   await addLine('Wallpaper', '3000');
   await typeText('Item', claimItemName);
-  await pressControl('button', 'Save');
+  await pressButton('Save');
   expect(listSavedRecords(fixture)).toMatchObject([{ claimItemName, roomPart }]);
 });
 
 test('a free-text line is saved in the chosen room', async () => {
-  await pressControl('button', 'Other item');
+  await pressButton('Other item');
   await typeText('Item', '浴室カビ除去');
   await pressControl('radio', 'Bathroom');
-  await pressControl('button', 'Save');
+  await pressButton('Save');
   expect(listSavedRecords(fixture)).toMatchObject([
     { claimItemName: '浴室カビ除去', roomId: fixture.rooms.bath.id },
   ]);
 });
 
 test('a discount takes a memo in place of an amount', async () => {
-  await pressControl('button', 'Add Discount');
+  await pressButton('Add Discount');
   expect(screen.queryByLabelText('Amount')).toBeNull();
   expect(screen.getByLabelText('Memo')).toBeOnTheScreen();
 });
@@ -84,7 +84,7 @@ describe('earlier records', () => {
 
   test('a checked one is linked', async () => {
     await pressControl('checkbox', 'Wall, Move-in');
-    await pressControl('button', 'Save');
+    await pressButton('Save');
     expect(listLinksOfResidence(fixture.services.database, fixture.residence.id)).toMatchObject([
       { earlierRecordId: 'wall' },
     ]);
@@ -93,23 +93,23 @@ describe('earlier records', () => {
 
 describe('bad input', () => {
   test('an empty bill is refused with a message', async () => {
-    await pressControl('button', 'Save');
+    await pressButton('Save');
     expect(screen.getByRole('alert', { name: 'Add a page of the bill, or a line' })).toBeOnTheScreen();
   });
 
   test('Save opens the first invalid line at its field, with the cause', async () => {
     await addLine('House cleaning', '1万2千');
     await addLine('Key exchange', '15000');
-    await pressControl('button', 'Save');
+    await pressButton('Save');
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('1万2千');
     expect(screen.getByLabelText('Amount')).toHaveProp('autoFocus', true);
     expect(screen.getByRole('alert', { name: /Use digits only/ })).toBeOnTheScreen();
   });
 
   test('an amount with no item is refused', async () => {
-    await pressControl('button', 'Other item');
+    await pressButton('Other item');
     await typeText('Amount', '500');
-    await pressControl('button', 'Save');
+    await pressButton('Save');
     expect(screen.getByRole('alert', { name: 'Enter the item, or write a memo' })).toBeOnTheScreen();
   });
 
@@ -126,14 +126,14 @@ describe('bad input', () => {
     await addLine('House cleaning', '35000');
     fixture.device.imageProcessor.delayMs = 60_000;
     await choosePhotos(fixture.device);
-    await pressControl('button', 'Save');
+    await pressButton('Save');
     expect(screen.getByRole('alert', { name: /not added yet/ })).toBeOnTheScreen();
   });
 
   test('a failed write is shown and the lines stay', async () => {
     await addLine('House cleaning', '35000');
     fixture.device.databaseDriver.shouldFailWrites = true;
-    await pressControl('button', 'Save');
+    await pressButton('Save');
     expect(screen.getByRole('alert', { name: /Nothing was lost/ })).toBeOnTheScreen();
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('35000');
   });
@@ -141,7 +141,7 @@ describe('bad input', () => {
 
 test('removing a line with an amount asks first', async () => {
   await addLine('House cleaning', '35000');
-  await pressControl('button', 'Remove line');
+  await pressButton('Remove line');
   await answerDialog(fixture.device, 'Remove line');
   expect(screen.queryByText('¥35,000')).toBeNull();
 });
@@ -151,14 +151,14 @@ test('unsaved lines and pages survive a restart', async () => {
   await choosePhotos(fixture.device);
   await screen.findByRole('button', { name: /^Photo 1/ });
   await restartApp(fixture.device);
-  await pressControl('button', 'Continue your bill, 1 line · 1 photo');
+  await pressButton('Continue your bill, 1 line · 1 photo');
   expect(screen.getByRole('button', { name: 'House cleaning, Whole home, ¥35,000' })).toBeOnTheScreen();
   expect(countPhotoTiles()).toBe(1);
 });
 
 test('leaving with lines asks, and Discard deletes the draft', async () => {
   await addLine('House cleaning', '35000');
-  await pressControl('button', 'Close');
+  await pressButton('Close');
   await answerDialog(fixture.device, 'Discard');
   expect(listDrafts(fixture.services.database, fixture.residence.id)).toEqual([]);
 });
@@ -169,7 +169,7 @@ test.each([
   ['Done', '/'],
 ])('after saving, %s opens %s', async (buttonName, pathname) => {
   await addLine('House cleaning', '35000');
-  await pressControl('button', 'Save');
-  await pressControl('button', buttonName);
+  await pressButton('Save');
+  await pressButton(buttonName);
   expect(screen).toHavePathname(pathname);
 });

@@ -5,7 +5,7 @@ import { deleteRoom } from '@/database/rooms';
 import { getImportDraftKey } from '@/domain/draft-key';
 
 import { addLink, addRecord, addResidence } from '../../../test/helpers/builders';
-import { pressButton } from '../../../test/helpers/press-button';
+import { pressButton } from '../../../test/helpers/controls';
 import { renderApp, restartApp } from '../../../test/helpers/render-app';
 import { createResidenceFixture, type ResidenceFixture } from '../../../test/helpers/residence-fixture';
 import { getPhotoOnlyDestination, importShot } from '../../../test/helpers/shots';

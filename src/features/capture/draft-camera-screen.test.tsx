@@ -3,7 +3,7 @@ import { screen } from 'expo-router/testing-library';
 import { listDraftPhotos, upsertDraft } from '@/database/drafts';
 
 import { addResidence } from '../../../test/helpers/builders';
-import { pressControl, pressShutter } from '../../../test/helpers/camera';
+import { pressCameraControl, pressShutter } from '../../../test/helpers/camera';
 import { advanceTime, renderApp } from '../../../test/helpers/render-app';
 import { createTestServices, type TestServices } from '../../../test/helpers/test-services';
 
@@ -41,8 +41,8 @@ test('undo removes the photo from the draft and frees its capacity', async () =>
   await openCamera();
   await pressShutter(2);
 
-  await pressControl('button', /^Last photo/);
-  await pressControl('button', 'Undo last shot');
+  await pressCameraControl('button', /^Last photo/);
+  await pressCameraControl('button', 'Undo last shot');
 
   expect(countDraftPhotos()).toBe(1);
   expect(screen.getByText('You can add 1 more photo')).toBeVisible();
@@ -53,7 +53,7 @@ test('Done right after the shutter leaves once the photo is taken', async () => 
   await openCamera();
   await pressShutter();
 
-  await pressControl('button', 'Done');
+  await pressCameraControl('button', 'Done');
   expect(screen).toHavePathname('/camera');
   await advanceTime(2000);
 

@@ -5,31 +5,32 @@ import { listLinksOfResidence } from '@/database/record-links';
 import { listRecords } from '@/database/records';
 import type { RecordWithPhotos } from '@/domain/condition-record';
 
-import { addRecord, addResidence } from '../../../test/helpers/builders';
-import { pressControl, pressShutter } from '../../../test/helpers/camera';
+import { addRecord } from '../../../test/helpers/builders';
+import { pressCameraControl, pressShutter } from '../../../test/helpers/camera';
 import { advanceTime, renderApp, restartApp, waitForToast } from '../../../test/helpers/render-app';
-import { createTestServices, type TestServices } from '../../../test/helpers/test-services';
+import { createResidenceFixture, type ResidenceFixture } from '../../../test/helpers/residence-fixture';
 
 const RETAKE_URL = '/capture?timePoint=preMoveOut';
 
-let context: TestServices;
-let home: ReturnType<typeof addResidence>;
+let fixture: ResidenceFixture;
 let entrance: RecordWithPhotos;
 let living: RecordWithPhotos;
 
 beforeEach(async () => {
-  context = await createTestServices();
-  home = addResidence(context.services);
-  entrance = addRecord(context.services, home.rooms.entrance, { roomPart: 'floor', photos: [{}, {}] });
-  living = addRecord(context.services, home.rooms.living, { photos: [{ width: 90, height: 120 }] });
+  fixture = await createResidenceFixture();
+  entrance = addRecord(fixture.services, fixture.rooms.entrance, { roomPart: 'floor', photos: [{}, {}] });
+  living = addRecord(fixture.services, fixture.rooms.living, { photos: [{ width: 90, height: 120 }] });
 });
 
 async function openRetake(url = RETAKE_URL): Promise<void> {
-  await renderApp({ device: context.device, url });
+  await renderApp({ device: fixture.device, url });
 }
 
 function listRetakeRecords(): RecordWithPhotos[] {
-  return listRecords(context.services.database, { residenceId: home.residence.id, timePoint: 'preMoveOut' });
+  return listRecords(fixture.services.database, {
+    residenceId: fixture.residence.id,
+    timePoint: 'preMoveOut',
+  });
 }
 
 function listReferenceIds(): (string | null)[][] {
@@ -41,7 +42,7 @@ function findOverlay(): Promise<ReactTestInstance> {
 }
 
 test('the shutter alone retakes every photo, room by room, while the imports are still running', async () => {
-  context.device.imageProcessor.delayMs = 1000;
+  fixture.device.imageProcessor.delayMs = 1000;
   await openRetake();
 
   await pressShutter(3);
@@ -60,11 +61,11 @@ test('a room with no move-in photo falls back to continuous capture', async () =
 });
 
 test('the run includes the move-in photos of Whole home', async () => {
-  const keys = addRecord(context.services, home.residence);
+  const keys = addRecord(fixture.services, fixture.residence);
   await openRetake();
 
-  await pressControl('button', /^Change room/);
-  await pressControl('radio', /^Whole home/);
+  await pressCameraControl('button', /^Change room/);
+  await pressCameraControl('radio', /^Whole home/);
   await pressShutter();
 
   expect(listReferenceIds()).toEqual([[keys.photos[0]?.id]]);
@@ -90,20 +91,20 @@ test('a screen reader adjusts the opacity of the overlay', async () => {
 
 test('a skip persists after a restart', async () => {
   await openRetake();
-  await pressControl('button', 'Skip');
+  await pressCameraControl('button', 'Skip');
 
-  await restartApp(context.device, RETAKE_URL);
+  await restartApp(fixture.device, RETAKE_URL);
 
   expect(screen.getByText('Before move-out · retake 2/2')).toBeVisible();
 });
 
 test('the summary revisits a skipped photo', async () => {
   await openRetake();
-  await pressControl('button', 'Skip');
+  await pressCameraControl('button', 'Skip');
   await pressShutter();
-  await pressControl('button', 'Close');
+  await pressCameraControl('button', 'Close');
 
-  await pressControl('button', 'Revisit skipped photos, 1 photo');
+  await pressCameraControl('button', 'Revisit skipped photos, 1 photo');
   await pressShutter();
 
   expect(listReferenceIds()).toEqual([[entrance.photos[1]?.id, entrance.photos[0]?.id]]);
@@ -113,8 +114,8 @@ test('undo returns to the reference of the removed shot, also in the previous ro
   await openRetake();
   await pressShutter(2);
 
-  await pressControl('button', /^Last photo/);
-  await pressControl('button', 'Undo last shot');
+  await pressCameraControl('button', /^Last photo/);
+  await pressCameraControl('button', 'Undo last shot');
 
   expect(screen.getByRole('button', { name: /^Change room: Entrance.*retake 2\/2$/ })).toBeVisible();
 });
@@ -122,13 +123,13 @@ test('undo returns to the reference of the removed shot, also in the previous ro
 test('new damage makes an unlinked record and leaves the retake where it was', async () => {
   await openRetake();
 
-  await pressControl('button', 'New damage');
-  await pressControl('radio', 'Dirt');
+  await pressCameraControl('button', 'New damage');
+  await pressCameraControl('radio', 'Dirt');
   await pressShutter();
-  await pressControl('button', 'Back to Retake');
+  await pressCameraControl('button', 'Back to Retake');
 
-  expect(listRetakeRecords()).toMatchObject([{ symptom: 'dirt', roomId: home.rooms.entrance.id }]);
-  expect(listLinksOfResidence(context.services.database, home.residence.id)).toEqual([]);
+  expect(listRetakeRecords()).toMatchObject([{ symptom: 'dirt', roomId: fixture.rooms.entrance.id }]);
+  expect(listLinksOfResidence(fixture.services.database, fixture.residence.id)).toEqual([]);
   expect(screen.getByText('Before move-out · retake 1/2')).toBeVisible();
 });
 
@@ -136,31 +137,31 @@ describe('during a slow capture', () => {
   const SLOW_CAPTURE_MS = 2000;
 
   beforeEach(async () => {
-    context.device.camera.mode = 'slow';
+    fixture.device.camera.mode = 'slow';
     await openRetake();
     await pressShutter();
   });
 
   test('a room that the user chooses stays selected', async () => {
-    await pressControl('button', /^Change room/);
-    await pressControl('radio', /^Balcony/);
+    await pressCameraControl('button', /^Change room/);
+    await pressCameraControl('radio', /^Balcony/);
     await advanceTime(SLOW_CAPTURE_MS);
 
     expect(screen.getByRole('button', { name: /^Change room: Balcony/ })).toBeVisible();
   });
 
   test('"New damage" stays selected, and then returns to the next reference', async () => {
-    await pressControl('button', 'New damage');
+    await pressCameraControl('button', 'New damage');
     await advanceTime(SLOW_CAPTURE_MS);
 
-    await pressControl('button', 'Back to Retake');
+    await pressCameraControl('button', 'Back to Retake');
 
     expect(screen.getByText('Before move-out · retake 2/2')).toBeVisible();
   });
 });
 
 test('a missing reference photo is reported and can still be retaken', async () => {
-  const { fileStorage } = context.device;
+  const { fileStorage } = fixture.device;
   fileStorage.deleteFile(fileStorage.getDocumentUri(entrance.photos[0]?.fileUri ?? ''));
   await openRetake();
   expect(screen.getByText('The move-in photo could not be loaded')).toBeVisible();
@@ -175,13 +176,13 @@ test('a single retake leaves the camera after the last photo of its record', asy
 
   await pressShutter();
 
-  await waitForToast(context.device, 'Retake saved');
+  await waitForToast(fixture.device, 'Retake saved');
   expect(screen).toHavePathname('/');
   expect(listReferenceIds()).toEqual([[living.photos[0]?.id]]);
 });
 
 test('a single retake of a record with no photo opens the editor', async () => {
-  const memo = addRecord(context.services, home.rooms.bath, { memo: 'Slow drain', photos: [] });
+  const memo = addRecord(fixture.services, fixture.rooms.bath, { memo: 'Slow drain', photos: [] });
 
   await openRetake(`/capture?retakeRecordId=${memo.id}`);
 

@@ -7,28 +7,25 @@ import { MS_PER_MINUTE } from '@/domain/date-time';
 import { MAX_REPORT_PHOTO_COUNT } from '@/report/summarize-report';
 
 import { addLink, addRecord, addResidence } from '../../../test/helpers/builders';
-import {
-  createExportFixture,
-  openExportTab,
-  pressControl,
-  type ExportFixture,
-} from '../../../test/helpers/export-screen';
+import { pressButton, pressControl } from '../../../test/helpers/controls';
+import { createExportFixture, openExportTab } from '../../../test/helpers/export-screen';
 import { createJpeg } from '../../../test/helpers/jpeg';
 import { advanceTime, waitForToast } from '../../../test/helpers/render-app';
+import type { ResidenceFixture } from '../../../test/helpers/residence-fixture';
 
 const PRINT_DELAY_MS = 5_000;
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
-let device: ExportFixture['device'];
-let services: ExportFixture['services'];
-let rooms: ExportFixture['rooms'];
+let device: ResidenceFixture['device'];
+let services: ResidenceFixture['services'];
+let rooms: ResidenceFixture['rooms'];
 
 beforeEach(async () => {
   ({ device, services, rooms } = await createExportFixture());
 });
 
 async function generateAndShare(): Promise<void> {
-  await pressControl('button', 'Generate PDF');
+  await pressButton('Generate PDF');
   await screen.findByRole('button', { name: 'Share again' });
 }
 
@@ -68,7 +65,7 @@ describe('selection', () => {
 
   test('Generate is disabled when no record matches', async () => {
     await openExportTab(device, 'owned');
-    await pressControl('button', 'Deselect all');
+    await pressButton('Deselect all');
     expect(screen.getByRole('button', { name: 'Generate PDF' })).toBeDisabled();
     expect(screen.getByText(/^No records match/)).toBeOnTheScreen();
   });
@@ -91,7 +88,7 @@ describe('selection', () => {
 
   test('an English app can make a Japanese PDF', async () => {
     await openExportTab(device, 'owned');
-    await pressControl('button', 'Report language, English');
+    await pressButton('Report language, English');
     await pressControl('radio', '日本語');
     await generateAndShare();
     expect(getPrintedHtml()).toContain('入居時');
@@ -100,7 +97,7 @@ describe('selection', () => {
   test('a residence other than the active one can be exported', async () => {
     addResidence(services, { name: 'New Flat' });
     await openExportTab(device, 'owned');
-    await pressControl('button', 'New Flat');
+    await pressButton('New Flat');
     await pressControl('radio', 'Test Flat');
     await generateAndShare();
     expect(device.shareSheet.sharedFiles[0]?.fileName).toMatch(/Test.Flat/);
@@ -139,7 +136,7 @@ describe('during generation', () => {
   beforeEach(async () => {
     device.printer.delayMs = PRINT_DELAY_MS;
     await openExportTab(device, 'owned');
-    await pressControl('button', 'Generate PDF');
+    await pressButton('Generate PDF');
   });
 
   test('progress replaces Generate', () => {
@@ -152,7 +149,7 @@ describe('during generation', () => {
   });
 
   test('Cancel shares nothing and shows no error', async () => {
-    await pressControl('button', 'Cancel');
+    await pressButton('Cancel');
     await advanceTime(PRINT_DELAY_MS);
     expect(screen.getByRole('button', { name: 'Generate PDF' })).toBeEnabled();
     expect(device.shareSheet.sharedFiles).toEqual([]);
@@ -172,7 +169,7 @@ describe('after generation', () => {
     await openExportTab(device, 'owned');
     await generateAndShare();
     const printCount = device.printer.printedHtml.length;
-    await pressControl('button', 'Share again');
+    await pressButton('Share again');
     const [firstFile, secondFile] = device.shareSheet.sharedFiles;
     expect(secondFile?.uri).toBe(firstFile?.uri);
     expect(device.printer.printedHtml).toHaveLength(printCount);
@@ -202,7 +199,7 @@ describe('after generation', () => {
     await openExportTab(device, 'owned');
     await generateAndShare();
     device.fileStorage.clearCache();
-    await pressControl('button', 'Share again');
+    await pressButton('Share again');
     expect(screen.getByRole('alert')).toHaveTextContent(/no longer on this phone/);
     expect(screen.getByRole('button', { name: 'Generate PDF' })).toBeEnabled();
   });
@@ -212,7 +209,7 @@ describe('failures', () => {
   test('a print failure is shown inline, and Generate stays available', async () => {
     device.printer.mode = 'failing';
     await openExportTab(device, 'owned');
-    await pressControl('button', 'Generate PDF');
+    await pressButton('Generate PDF');
     expect(await screen.findByRole('alert')).toHaveTextContent(/could not be made\. Your records are safe/);
     expect(screen.getByRole('button', { name: 'Generate PDF' })).toBeEnabled();
   });
@@ -220,7 +217,7 @@ describe('failures', () => {
   test('a printer that never answers ends in a timeout message', async () => {
     device.printer.mode = 'hanging';
     await openExportTab(device, 'owned');
-    await pressControl('button', 'Generate PDF');
+    await pressButton('Generate PDF');
     await advanceTime(5 * MS_PER_MINUTE);
     expect(screen.getByRole('alert')).toHaveTextContent(/took too long/);
   });

@@ -4,8 +4,8 @@ import { listDrafts } from '@/database/drafts';
 import { listRecords } from '@/database/records';
 
 import { addResidence } from '../../../test/helpers/builders';
+import { pressButton } from '../../../test/helpers/controls';
 import { createJpeg } from '../../../test/helpers/jpeg';
-import { pressButton } from '../../../test/helpers/press-button';
 import { advanceTime, answerDialog, renderApp, restartApp } from '../../../test/helpers/render-app';
 import { createTestServices } from '../../../test/helpers/test-services';
 

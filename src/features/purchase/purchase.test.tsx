@@ -2,12 +2,8 @@ import { act, screen, waitFor } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 
 import type { FakeDevice } from '../../../test/fakes/fake-device';
-import {
-  createExportFixture,
-  isExportUnlocked,
-  openExportTab,
-  pressControl,
-} from '../../../test/helpers/export-screen';
+import { pressButton } from '../../../test/helpers/controls';
+import { createExportFixture, isExportUnlocked, openExportTab } from '../../../test/helpers/export-screen';
 import { advanceTime, answerDialog, exitApp, waitForToast } from '../../../test/helpers/render-app';
 import { SLOW_STORE_THRESHOLD_MS } from './use-store-request';
 
@@ -22,21 +18,21 @@ beforeEach(async () => {
 
 test('a purchase unlocks Export', async () => {
   await openExportTab(device, 'succeed');
-  await pressControl('button', 'Purchase · ¥600');
+  await pressButton('Purchase · ¥600');
   await waitForToast(device, 'PDF export unlocked');
   await waitFor(() => expect(isExportUnlocked()).toBe(true));
 });
 
 test('agreeing to the purchase prompt starts the purchase', async () => {
   await openExportTab(device, 'succeed');
-  await pressControl('button', 'Generate PDF');
+  await pressButton('Generate PDF');
   await answerDialog(device, 'Purchase · ¥600');
   await waitFor(() => expect(isExportUnlocked()).toBe(true));
 });
 
 test('declining the purchase prompt buys nothing', async () => {
   await openExportTab(device, 'succeed');
-  await pressControl('button', 'Generate PDF');
+  await pressButton('Generate PDF');
   await answerDialog(device, 'Cancel');
   expect(device.purchaseService.purchase).toBeNull();
 });
@@ -50,7 +46,7 @@ test.each([
   'the store mode %s leaves Export locked, with an error toast',
   async (storeMode, expectedTitle) => {
     await openExportTab(device, storeMode);
-    await pressControl('button', PURCHASE_BUTTON);
+    await pressButton(PURCHASE_BUTTON);
     expect(device.toaster.toasts).toEqual([{ title: expectedTitle, type: 'error' }]);
     expect(isExportUnlocked()).toBe(false);
   },
@@ -58,7 +54,7 @@ test.each([
 
 test('a failure stays on the screen with what to do next', async () => {
   await openExportTab(device, 'unreachable');
-  await pressControl('button', PURCHASE_BUTTON);
+  await pressButton(PURCHASE_BUTTON);
   expect(screen.getByRole('alert')).toHaveTextContent(/Check your connection/);
 });
 
@@ -71,14 +67,14 @@ test('a return to the foreground finds a purchase that the launch check missed',
 
 test('Restore with nothing to restore shows "No purchase found"', async () => {
   await openExportTab(device, 'succeed');
-  await pressControl('button', 'Restore purchase');
+  await pressButton('Restore purchase');
   expect(device.toaster.toasts).toMatchObject([{ title: 'No purchase found' }]);
 });
 
 describe.each(['pending', 'deferred'] as const)('with the store mode %s', (storeMode) => {
   beforeEach(async () => {
     await openExportTab(device, storeMode);
-    await pressControl('button', PURCHASE_BUTTON);
+    await pressButton(PURCHASE_BUTTON);
   });
 
   test('the pending notice survives a restart', async () => {
@@ -103,12 +99,12 @@ describe.each(['pending', 'deferred'] as const)('with the store mode %s', (store
 describe('with a slow store', () => {
   beforeEach(async () => {
     await openExportTab(device, 'slow');
-    await pressControl('button', PURCHASE_BUTTON);
+    await pressButton(PURCHASE_BUTTON);
   });
 
   async function cancelAfterThreshold(): Promise<void> {
     await advanceTime(SLOW_STORE_THRESHOLD_MS);
-    await pressControl('button', 'Cancel');
+    await pressButton('Cancel');
   }
 
   test('Cancel appears after 15 seconds', async () => {

@@ -9,6 +9,7 @@ import { PHOTO_DIRECTORY } from '@/domain/photo-file';
 import { routes } from '@/features/navigation/routes';
 
 import { addRecord } from '../../../test/helpers/builders';
+import { pressButton } from '../../../test/helpers/controls';
 import {
   choosePhotos,
   countPhotoTiles,
@@ -16,7 +17,6 @@ import {
   takePhoto,
   typeText,
 } from '../../../test/helpers/draft-forms';
-import { pressControl } from '../../../test/helpers/export-screen';
 import {
   advanceTime,
   answerDialog,
@@ -35,7 +35,7 @@ beforeEach(async () => {
 
 async function openNewRecord(): Promise<void> {
   await renderApp({ device: fixture.device });
-  await pressControl('button', 'Add a record to Kitchen');
+  await pressButton('Add a record to Kitchen');
 }
 
 async function openSavedRecord(): Promise<RecordWithPhotos> {
@@ -47,7 +47,7 @@ async function openSavedRecord(): Promise<RecordWithPhotos> {
 }
 
 async function closeEditor(answer: string): Promise<void> {
-  await pressControl('button', 'Close');
+  await pressButton('Close');
   await answerDialog(fixture.device, answer);
   await advanceTime(0);
 }
@@ -76,7 +76,7 @@ describe('saving', () => {
   test('returns to the previous screen with no question and no draft', async () => {
     await openNewRecord();
     await typeText('Memo', 'Stain');
-    await pressControl('button', 'Save');
+    await pressButton('Save');
     expect(screen).toHavePathname('/');
     expect(fixture.device.dialogs.shownDialogs).toEqual([]);
     expect(countDrafts()).toBe(0);
@@ -86,10 +86,10 @@ describe('saving', () => {
     await openNewRecord();
     fixture.device.databaseDriver.shouldFailWrites = true;
     await typeText('Memo', 'Stain');
-    await pressControl('button', 'Save');
+    await pressButton('Save');
     expect(screen.getByRole('alert', { name: /storage may be full\. Nothing was lost/ })).toBeOnTheScreen();
     fixture.device.databaseDriver.shouldFailWrites = false;
-    await pressControl('button', 'Save');
+    await pressButton('Save');
     expect(listSavedRecords(fixture)).toMatchObject([{ memo: 'Stain' }]);
   });
 
@@ -105,7 +105,7 @@ describe('leaving', () => {
   test('an untouched editor closes with no question and no draft, also after a cancelled picker', async () => {
     await openNewRecord();
     await choosePhotos(fixture.device, []);
-    await pressControl('button', 'Close');
+    await pressButton('Close');
     expect(screen).toHavePathname('/');
     expect(countDrafts()).toBe(0);
   });
@@ -121,7 +121,7 @@ describe('leaving', () => {
   test('the question warns about camera photos', async () => {
     await openNewRecord();
     await takePhoto();
-    await pressControl('button', 'Close');
+    await pressButton('Close');
     expect(fixture.device.dialogs.openDialogs[0]?.message).toMatch(/deletes 1 photo that you took here/);
   });
 
@@ -136,7 +136,7 @@ describe('leaving', () => {
 
   test('discarding an edit keeps the photo that it removed', async () => {
     const record = await openSavedRecord();
-    await pressControl('button', 'Remove photo 1');
+    await pressButton('Remove photo 1');
     await closeEditor('Discard');
     expect(listSavedRecords(fixture)).toEqual([record]);
     expect(countPhotoFiles()).toBe(1);
@@ -153,24 +153,24 @@ describe('a stored draft', () => {
 
   test('is offered on the Board after a restart, with its text and photo', async () => {
     await restartApp(fixture.device);
-    await pressControl('button', 'Continue your record, Kitchen · Move-in · 1 photo');
+    await pressButton('Continue your record, Kitchen · Move-in · 1 photo');
     expect(screen.getByLabelText('Memo')).toHaveDisplayValue('Stain');
     expect(countPhotoTiles()).toBe(1);
   });
 
   test('is not overwritten by the draft of another room', async () => {
     await closeEditor('Keep draft');
-    await pressControl('button', 'Add a record to Bedroom');
+    await pressButton('Add a record to Bedroom');
     await typeText('Memo', 'Dent');
     await closeEditor('Keep draft');
-    await pressControl('button', 'Add a record to Kitchen');
+    await pressButton('Add a record to Kitchen');
     expect(screen.getByLabelText('Memo')).toHaveDisplayValue('Stain');
   });
 
   test('is emptied by Start over', async () => {
     await closeEditor('Keep draft');
-    await pressControl('button', 'Add a record to Kitchen');
-    await pressControl('button', 'Start over');
+    await pressButton('Add a record to Kitchen');
+    await pressButton('Start over');
     await answerDialog(fixture.device, 'Discard');
     await advanceTime(0);
     expect(screen.getByLabelText('Memo')).toHaveDisplayValue('');
@@ -179,7 +179,7 @@ describe('a stored draft', () => {
 
   test('can be discarded from the Board', async () => {
     await closeEditor('Keep draft');
-    await pressControl('button', /^Discard: /);
+    await pressButton(/^Discard: /);
     await answerDialog(fixture.device, 'Discard');
     await advanceTime(0);
     expect(screen.queryByText('Continue your record')).toBeNull();
@@ -188,7 +188,7 @@ describe('a stored draft', () => {
   test('opens under Whole home, with a notice, after its room was deleted', async () => {
     deleteRoom(fixture.services.database, fixture.rooms.kitchen.id);
     await restartApp(fixture.device);
-    await pressControl('button', /^Continue your record/);
+    await pressButton(/^Continue your record/);
     expect(screen.getByText(/A room in this draft was deleted/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Room, Whole home' })).toBeOnTheScreen();
   });
@@ -197,7 +197,7 @@ describe('a stored draft', () => {
 describe('deleting', () => {
   test('Cancel keeps the record', async () => {
     const record = await openSavedRecord();
-    await pressControl('button', 'Delete record');
+    await pressButton('Delete record');
     await answerDialog(fixture.device, 'Cancel');
     expect(listSavedRecords(fixture)).toEqual([record]);
   });
@@ -205,7 +205,7 @@ describe('deleting', () => {
   test('removes the record, its draft and its file, and returns to the previous screen', async () => {
     await openSavedRecord();
     await typeText('Memo', 'Changed');
-    await pressControl('button', 'Delete record');
+    await pressButton('Delete record');
     await answerDialog(fixture.device, 'Delete');
     await waitForToast(fixture.device, 'Record deleted');
     expect(screen).toHavePathname('/');
@@ -217,7 +217,7 @@ describe('deleting', () => {
     await typeText('Memo', 'Changed');
     deleteRecords(fixture.services.database, [record.id]);
     await restartApp(fixture.device);
-    await pressControl('button', /^Continue editing/);
+    await pressButton(/^Continue editing/);
     expect(screen.getByText('This record was deleted')).toBeOnTheScreen();
     expect(screen.getByLabelText('Memo')).toHaveDisplayValue('Changed');
   });

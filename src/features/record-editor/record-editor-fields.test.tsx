@@ -4,8 +4,8 @@ import { TextInput } from 'react-native';
 import { listLinksOfResidence } from '@/database/record-links';
 
 import { addLink, addRecord } from '../../../test/helpers/builders';
+import { pressButton, pressControl } from '../../../test/helpers/controls';
 import { getAddRecordUrl, getEditRecordUrl, typeText } from '../../../test/helpers/draft-forms';
-import { pressControl } from '../../../test/helpers/export-screen';
 import { pickDate, renderApp } from '../../../test/helpers/render-app';
 import { createResidenceFixture, type ResidenceFixture } from '../../../test/helpers/residence-fixture';
 import { listSavedRecords } from '../../../test/helpers/saved-records';
@@ -28,7 +28,7 @@ async function saveAmount(amountText: string): Promise<void> {
   await openNewRecord();
   await typeText('Memo', 'Stain');
   await typeText('Claimed amount', amountText);
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 }
 
 function listLinkedIds(): string[] {
@@ -83,13 +83,13 @@ describe('typed input', () => {
   test('a memo of only spaces is empty', async () => {
     await openNewRecord();
     await typeText('Memo', ' 　\n');
-    await pressControl('button', 'Save');
+    await pressButton('Save');
     expect(screen.getByRole('alert', { name: 'Add a photo or write a memo' })).toBeOnTheScreen();
   });
 
   test('typing a memo clears the message about missing content', async () => {
     await openNewRecord();
-    await pressControl('button', 'Save');
+    await pressButton('Save');
     await typeText('Memo', 'Stain');
     expect(screen.queryByRole('alert')).toBeNull();
   });
@@ -100,14 +100,14 @@ describe('typed input', () => {
   ])('a memo of %s is stored as typed, trimmed', async (_description, memo) => {
     await openNewRecord();
     await typeText('Memo', `　${memo} `);
-    await pressControl('button', 'Save');
+    await pressButton('Save');
     expect(listSavedRecords(fixture)).toMatchObject([{ memo }]);
   });
 
   test('a stored memo of 3,000 characters is shown in full and blocks Save', async () => {
     const memo = 'あ'.repeat(3000);
     await openRecord(addRecord(fixture.services, fixture.rooms.kitchen, { memo }));
-    await pressControl('button', 'Save');
+    await pressButton('Save');
     expect(
       screen.getByRole('alert', { name: 'Use 2,000 characters or fewer (now 3,000)' }),
     ).toBeOnTheScreen();
@@ -123,12 +123,12 @@ describe('fields', () => {
 
   test('a Whole-home charge is saved with its item name and date, and needs no memo', async () => {
     await openNewRecord('postBilling');
-    await pressControl('button', 'Room, Kitchen');
+    await pressButton('Room, Kitchen');
     await pressControl('radio', 'Whole home');
     await typeText('Item', 'Key exchange');
-    await pressControl('button', /^Date of the bill/);
+    await pressButton(/^Date of the bill/);
     await pickDate(fixture.device, '2027-04-10');
-    await pressControl('button', 'Save');
+    await pressButton('Save');
     expect(listSavedRecords(fixture)).toMatchObject([
       { roomId: null, claimItemName: 'Key exchange', billedOn: '2027-04-10' },
     ]);
@@ -145,15 +145,15 @@ describe('fields', () => {
     await typeText('Memo', 'Stain');
     await typeText('Claimed amount', '12.5');
     await pressControl('radio', 'After billing');
-    await pressControl('button', 'Save');
+    await pressButton('Save');
     expect(screen.getByRole('alert', { name: /no decimal point/ })).toBeOnTheScreen();
   });
 
   test('choosing a room that lacks the part clears the part', async () => {
     await openNewRecord();
-    await pressControl('button', 'Part, Not set');
+    await pressButton('Part, Not set');
     await pressControl('radio', 'Sink');
-    await pressControl('button', 'Room, Kitchen');
+    await pressButton('Room, Kitchen');
     await pressControl('radio', 'Bedroom');
     expect(screen.getByRole('button', { name: 'Part, Not set' })).toBeOnTheScreen();
   });
@@ -184,9 +184,9 @@ describe('links', () => {
     const record = addRecord(services, rooms.kitchen, { timePoint: 'preMoveOut' });
     addLink(services, record, floor);
     await openRecord(record);
-    await pressControl('button', 'Same spot as, Move-in');
+    await pressButton('Same spot as, Move-in');
     await pressControl('radio', /^Wall/);
-    await pressControl('button', 'Save');
+    await pressButton('Save');
     expect(listLinkedIds()).toEqual([wall.id]);
   });
 
@@ -195,9 +195,9 @@ describe('links', () => {
     const record = addRecord(services, rooms.kitchen, { timePoint: 'preMoveOut' });
     addLink(services, record, addRecord(services, rooms.kitchen));
     await openRecord(record);
-    await pressControl('button', /^Same spot as/);
+    await pressButton(/^Same spot as/);
     await pressControl('radio', 'Not linked');
-    await pressControl('button', 'Save');
+    await pressButton('Save');
     expect(listLinkedIds()).toEqual([]);
   });
 
@@ -206,11 +206,11 @@ describe('links', () => {
     const floor = addRecord(services, rooms.kitchen, { roomPart: 'floor' });
     const wall = addRecord(services, rooms.kitchen, { roomPart: 'wall', timePoint: 'preMoveOut' });
     await openRecord(addRecord(services, rooms.kitchen, { timePoint: 'postBilling' }));
-    await pressControl('button', /^Related records/);
+    await pressButton(/^Related records/);
     await pressControl('checkbox', /^Floor/);
     await pressControl('checkbox', /^Wall/);
-    await pressControl('button', 'Done');
-    await pressControl('button', 'Save');
+    await pressButton('Done');
+    await pressButton('Save');
     expect(listLinkedIds()).toEqual([floor.id, wall.id].sort());
   });
 

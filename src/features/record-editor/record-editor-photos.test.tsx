@@ -3,6 +3,7 @@ import { screen } from 'expo-router/testing-library';
 import type { RecordWithPhotos } from '@/domain/condition-record';
 
 import { addRecord } from '../../../test/helpers/builders';
+import { pressButton } from '../../../test/helpers/controls';
 import {
   choosePhotos,
   countPhotoTiles,
@@ -12,7 +13,6 @@ import {
   typeText,
 } from '../../../test/helpers/draft-forms';
 import { createLibraryPhotos } from '../../../test/helpers/draft-photos';
-import { pressControl } from '../../../test/helpers/export-screen';
 import { advanceTime, answerDialog, renderApp } from '../../../test/helpers/render-app';
 import { createResidenceFixture, type ResidenceFixture } from '../../../test/helpers/residence-fixture';
 import { listSavedRecords } from '../../../test/helpers/saved-records';
@@ -100,8 +100,8 @@ describe('choosing photos', () => {
     await openNewRecord();
     await typeText('Memo', 'Stain');
     fixture.device.photoPicker.queueSelection(new Promise(() => {}));
-    await pressControl('button', 'Choose photos');
-    await pressControl('button', 'Save');
+    await pressButton('Choose photos');
+    await pressButton('Save');
     expect(screen.getByRole('alert', { name: /not added yet/ })).toBeOnTheScreen();
   });
 
@@ -122,7 +122,7 @@ describe.each([
     await typeText('Memo', 'Stain');
     fixture.device.imageProcessor.delayMs = IMPORT_DELAY_MS;
     await addPhoto();
-    await pressControl('button', 'Save');
+    await pressButton('Save');
   });
 
   test('Save is refused with a message', () => {
@@ -132,7 +132,7 @@ describe.each([
 
   test('a second Save, after the photo arrives, includes it', async () => {
     await advanceTime(IMPORT_DELAY_MS + 1000);
-    await pressControl('button', 'Save');
+    await pressButton('Save');
     expect(listSavedRecords(fixture)[0]?.photos).toHaveLength(1);
   });
 });
@@ -140,24 +140,24 @@ describe.each([
 describe('removing photos', () => {
   test('a saved photo is deleted on Save', async () => {
     const record = await openRecordWithPhotos(2);
-    await pressControl('button', 'Remove photo 1');
-    await pressControl('button', 'Save');
+    await pressButton('Remove photo 1');
+    await pressButton('Save');
     expect(listSavedRecords(fixture)[0]?.photos).toEqual([record.photos[1]]);
   });
 
   test('Undo brings a removed photo back', async () => {
     await openRecordWithPhotos(2);
-    await pressControl('button', 'Remove photo 1');
-    await pressControl('button', 'Undo');
+    await pressButton('Remove photo 1');
+    await pressButton('Undo');
     expect(countPhotoTiles()).toBe(2);
   });
 
   test('a photo just taken for a saved record can be removed, after a question', async () => {
     const record = await openRecordWithPhotos(1);
     await takePhoto();
-    await pressControl('button', 'Remove photo 2');
+    await pressButton('Remove photo 2');
     await answerDialog(fixture.device, 'Delete');
-    await pressControl('button', 'Save');
+    await pressButton('Save');
     expect(listSavedRecords(fixture)[0]?.photos).toEqual(record.photos);
   });
 });
@@ -165,14 +165,14 @@ describe('removing photos', () => {
 describe('an unreadable photo', () => {
   beforeEach(async () => {
     await openRecordWithMissingFile();
-    await pressControl('button', 'Replace photo 1');
+    await pressButton('Replace photo 1');
   });
 
   test('can be replaced', async () => {
     fixture.device.photoPicker.queueSelection(createLibraryPhotos(1));
     await answerDialog(fixture.device, 'Replace');
     await screen.findByRole('button', { name: /^Photo 1/ });
-    await pressControl('button', 'Save');
+    await pressButton('Save');
     expect(listSavedRecords(fixture)[0]?.photos).toMatchObject([{ captureSource: 'library' }]);
   });
 
@@ -184,7 +184,7 @@ describe('an unreadable photo', () => {
 
   test('can be removed', async () => {
     await answerDialog(fixture.device, 'Remove');
-    await pressControl('button', 'Save');
+    await pressButton('Save');
     expect(listSavedRecords(fixture)[0]?.photos).toEqual([]);
   });
 });
@@ -196,10 +196,10 @@ test('the replacement of an unreadable photo is shown and saved in its position'
   await renderApp({ device, url: getEditRecordUrl(record) });
   device.photoPicker.queueSelection(createLibraryPhotos(1));
 
-  await pressControl('button', 'Replace photo 1');
+  await pressButton('Replace photo 1');
   await answerDialog(device, 'Replace');
   expect(await screen.findByRole('button', { name: /^Photo 1.*unknown/i })).toBeOnTheScreen();
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 
   expect(listSavedRecords(fixture)[0]?.photos).toMatchObject([
     { captureSource: 'library' },
@@ -209,7 +209,7 @@ test('the replacement of an unreadable photo is shown and saved in its position'
 
 test('pressing a photo opens the viewer at that photo', async () => {
   const record = await openRecordWithPhotos(2);
-  await pressControl('button', /^Photo 2/);
+  await pressButton(/^Photo 2/);
   expect(screen).toHavePathname('/photo-viewer');
   expect(screen.getSearchParams()).toMatchObject({ photoId: record.photos[1]?.id });
 });

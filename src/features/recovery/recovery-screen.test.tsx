@@ -7,7 +7,7 @@ import { getPhotoFileName } from '@/domain/photo-file';
 import type { FakeDevice } from '../../../test/fakes/fake-device';
 import { createBackupFile } from '../../../test/helpers/backup';
 import { addRecord } from '../../../test/helpers/builders';
-import { pressControl } from '../../../test/helpers/export-screen';
+import { pressButton } from '../../../test/helpers/controls';
 import { advanceTime, renderApp, restartApp } from '../../../test/helpers/render-app';
 import { createTenancy, getFirstPhoto } from '../../../test/helpers/tenancy';
 
@@ -49,7 +49,7 @@ test('a damaged database shows the recovery screen and no file is deleted', () =
 });
 
 test('a retry that fails says so', async () => {
-  await pressControl('button', 'Try again');
+  await pressButton('Try again');
 
   expect(await screen.findByRole('alert')).toHaveTextContent('They still could not be opened.');
 });
@@ -57,7 +57,7 @@ test('a retry that fails says so', async () => {
 test('a retry that succeeds opens the Board', async () => {
   device.fileStorage.writeFile(device.databaseDriver.getFileUri(), intactDatabaseFile);
 
-  await pressControl('button', 'Try again');
+  await pressButton('Try again');
 
   expect(await screen.findByText('Test Flat')).toBeVisible();
 });
@@ -79,7 +79,7 @@ test('an invalid backup leaves the database in place', async () => {
 test('a valid backup that is not confirmed leaves the database in place', async () => {
   await chooseBackup(backupFile);
 
-  await pressControl('button', 'Back');
+  await pressButton('Back');
 
   expect(screen.getByText('Your records could not be opened')).toBeVisible();
   expect(listDocumentPaths()).toEqual(filePathsAtLaunch);
@@ -88,8 +88,8 @@ test('a valid backup that is not confirmed leaves the database in place', async 
 test('a confirmed backup opens on the Board', async () => {
   await chooseBackup(backupFile);
 
-  await pressControl('button', 'Restore this backup');
-  await pressControl('button', 'Go to the Board');
+  await pressButton('Restore this backup');
+  await pressButton('Go to the Board');
 
   expect(await screen.findByText('Test Flat')).toBeVisible();
   expect(screen).toHavePathname('/');
@@ -97,11 +97,11 @@ test('a confirmed backup opens on the Board', async () => {
 
 test('after a recovery, the backup screen saves a photo that is newer than the restored backup', async () => {
   await chooseBackup(backupFile);
-  await pressControl('button', 'Restore this backup');
+  await pressButton('Restore this backup');
   await screen.findByRole('button', { name: 'Go to the Board' });
   await restartApp(device, '/backup');
 
-  await pressControl('button', /^Save the raw data/);
+  await pressButton(/^Save the raw data/);
   await screen.findByText('Raw data saved');
 
   const entryPaths = device.documentPicker.savedFiles.flatMap(({ bytes }) => Object.keys(unzipSync(bytes)));

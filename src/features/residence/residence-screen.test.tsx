@@ -4,7 +4,7 @@ import { getActiveResidence, listResidences } from '@/database/residences';
 import { listRooms } from '@/database/rooms';
 
 import { addRecord, addResidence } from '../../../test/helpers/builders';
-import { pressButton } from '../../../test/helpers/press-button';
+import { pressButton } from '../../../test/helpers/controls';
 import { advanceTime, answerDialog, pickDate, renderApp } from '../../../test/helpers/render-app';
 import { createResidenceFixture, type ResidenceFixture } from '../../../test/helpers/residence-fixture';
 

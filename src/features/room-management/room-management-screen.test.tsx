@@ -3,7 +3,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { getRoom } from '@/database/rooms';
 
 import { addRecord } from '../../../test/helpers/builders';
-import { pressButton } from '../../../test/helpers/press-button';
+import { pressButton } from '../../../test/helpers/controls';
 import { advanceTime, answerDialog, renderApp } from '../../../test/helpers/render-app';
 import { createResidenceFixture, type ResidenceFixture } from '../../../test/helpers/residence-fixture';
 

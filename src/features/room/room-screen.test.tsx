@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor, within } from 'expo-router/testing-library'
 import { Dimensions } from 'react-native';
 
 import { addLink, addRecord } from '../../../test/helpers/builders';
-import { pressButton } from '../../../test/helpers/press-button';
+import { pressButton } from '../../../test/helpers/controls';
 import { answerDialog, renderApp } from '../../../test/helpers/render-app';
 import { createResidenceFixture, type ResidenceFixture } from '../../../test/helpers/residence-fixture';
 

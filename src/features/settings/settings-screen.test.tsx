@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { deleteRecords } from '@/database/records';
 
 import { addRecord } from '../../../test/helpers/builders';
-import { pressButton } from '../../../test/helpers/press-button';
+import { pressButton } from '../../../test/helpers/controls';
 import { advanceTime, renderApp, restartApp, waitForToast } from '../../../test/helpers/render-app';
 import { createResidenceFixture } from '../../../test/helpers/residence-fixture';
 

@@ -4,11 +4,11 @@ import { createI18n } from '@/i18n/create-i18n';
 
 import {
   createReportSource,
-  createSourceRecord,
   reportSelectionArbitrary,
   reportSourceArbitrary,
   WHOLE_SELECTION,
 } from '../../../test/helpers/report';
+import { createUnstoredRecord } from '../../../test/helpers/unstored-records';
 import { CONTENT_HEIGHT_PT } from '../layout/page-metrics';
 import { sumHeights, type Page } from '../layout/paginate';
 import { buildReportModel, type ReportSource } from '../report-model';
@@ -28,8 +28,8 @@ function getText(pages: Page[]): string {
   return pages.map((page) => renderPage(page, new Map()).html.replace(/<[^>]*>/g, '')).join('');
 }
 
-function getRecordText(fields: Parameters<typeof createSourceRecord>[1]): string {
-  return getText(createPages(createReportSource([createSourceRecord('record', fields)])).slice(1));
+function getRecordText(fields: Parameters<typeof createUnstoredRecord>[1]): string {
+  return getText(createPages(createReportSource([createUnstoredRecord('record', fields)])).slice(1));
 }
 
 test('the estimated height of every page fits A4', () => {
@@ -89,7 +89,7 @@ test('an amount of 0 is shown', () => {
 });
 
 test('a marker is positioned by its fractions of the photo', () => {
-  const record = createSourceRecord('record', {
+  const record = createUnstoredRecord('record', {
     photos: [{ width: 200, height: 100, markers: [{ x: 0.25, y: 0.5, radius: 0.1 }] }],
   });
   const page = createPages(createReportSource([record]))[1] ?? [];
@@ -101,7 +101,7 @@ test('a marker is positioned by its fractions of the photo', () => {
 });
 
 describe('the cover', () => {
-  const source = createReportSource([createSourceRecord('record')]);
+  const source = createReportSource([createUnstoredRecord('record')]);
   const getCoverText = (changes: Partial<ReportSelection>): string =>
     getText(createPages(source, changes).slice(0, 1));
 
@@ -125,20 +125,20 @@ describe('the cover', () => {
 
   test('keeps the disclaimer on the first page when the bill runs past it', () => {
     const lines = Array.from({ length: 60 }, (_, index) =>
-      createSourceRecord(`line${index}`, { timePoint: 'postBilling', claimAmountYen: 1 }),
+      createUnstoredRecord(`line${index}`, { timePoint: 'postBilling', claimAmountYen: 1 }),
     );
     expect(getText(createPages(createReportSource(lines)).slice(0, 1))).toContain('It is not legal advice');
   });
 });
 
 test('the comparison prints the amount of a charge on two spots once', () => {
-  const charge = createSourceRecord('charge', {
+  const charge = createUnstoredRecord('charge', {
     timePoint: 'postBilling',
     claimAmountYen: 21_600,
     photos: [],
   });
   const source = createReportSource(
-    [createSourceRecord('a'), createSourceRecord('b'), charge],
+    [createUnstoredRecord('a'), createUnstoredRecord('b'), charge],
     [
       ['charge', 'a'],
       ['charge', 'b'],
@@ -155,9 +155,9 @@ test('the comparison prints the amount of a charge on two spots once', () => {
 test('a bill line that links to a move-in record lists the retake of that record on the cover', () => {
   const source = createReportSource(
     [
-      createSourceRecord('original'),
-      createSourceRecord('retake', { timePoint: 'preMoveOut' }),
-      createSourceRecord('charge', { timePoint: 'postBilling', claimAmountYen: 8000 }),
+      createUnstoredRecord('original'),
+      createUnstoredRecord('retake', { timePoint: 'preMoveOut' }),
+      createUnstoredRecord('charge', { timePoint: 'postBilling', claimAmountYen: 8000 }),
     ],
     [
       ['retake', 'original'],
