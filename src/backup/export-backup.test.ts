@@ -8,10 +8,10 @@ import {
   createBackupFile,
   createBackupOptions,
   createCancellingOptions,
-  listCacheFiles,
   readEntryText,
 } from '../../test/helpers/backup';
 import { addRecord, addResidence } from '../../test/helpers/builders';
+import { listCacheFiles } from '../../test/helpers/files';
 import { createTenancy } from '../../test/helpers/tenancy';
 import { loadBackupStatus } from './backup-status';
 import { saveBackup, shareBackup } from './export-backup';

@@ -17,11 +17,11 @@ import {
   createCancellingOptions,
   createTaskOptions,
   editEntries,
-  listCacheFiles,
   readStoredState,
   restoreBackupFile,
 } from '../../test/helpers/backup';
 import { addRecord, addResidence } from '../../test/helpers/builders';
+import { listCacheFiles } from '../../test/helpers/files';
 import { createTenancy, type Tenancy } from '../../test/helpers/tenancy';
 import { createTestServices } from '../../test/helpers/test-services';
 import { loadBackupStatus } from './backup-status';

@@ -8,13 +8,8 @@ import { PHOTO_DIRECTORY } from '@/domain/photo-file';
 import type { Room } from '@/domain/room';
 
 import { addRecord, addResidence } from '../../test/helpers/builders';
-import {
-  getPhotoOnlyDestination,
-  getRoomLocation,
-  importShot,
-  listDocumentFiles,
-  queueShot,
-} from '../../test/helpers/shots';
+import { listDocumentFiles } from '../../test/helpers/files';
+import { getPhotoOnlyDestination, getRoomLocation, importShot, queueShot } from '../../test/helpers/shots';
 import { createTestServices, type TestServices } from '../../test/helpers/test-services';
 import {
   getCaptureFailures,

@@ -8,8 +8,9 @@ import type { Room } from '@/domain/room';
 
 import { waitForever } from '../../test/fakes/delay';
 import { addResidence } from '../../test/helpers/builders';
+import { listDocumentFiles } from '../../test/helpers/files';
 import { createJpeg } from '../../test/helpers/jpeg';
-import { getPhotoOnlyDestination, importShot, listDocumentFiles } from '../../test/helpers/shots';
+import { getPhotoOnlyDestination, importShot } from '../../test/helpers/shots';
 import { createTestServices, type TestServices } from '../../test/helpers/test-services';
 import { processPendingCaptures, retryPendingCaptures } from './capture-queue';
 import { processPendingFileDeletions } from './file-cleanup';

@@ -4,6 +4,7 @@ import { getPreviewUri } from '@/photos/photo-files';
 
 import { addRecord } from '../../test/helpers/builders';
 import { createFakeDevice } from '../../test/helpers/fake-device';
+import { listCacheFiles } from '../../test/helpers/files';
 import { createReportFixture, type ReportFixture } from '../../test/helpers/report';
 import { generateReport, type ReportOptions } from './generate-report';
 import { PRINTER_WAIT_TIMEOUT_MS, STEP_TIMEOUT_MS } from './print-session';
@@ -48,11 +49,6 @@ function addPhotos(photoCount: number): void {
   addRecord(fixture.services, fixture.rooms.bath, { photos: Array(photoCount).fill({ seed: 1 }) });
 }
 
-function listCacheFiles(): string[] {
-  const { fileStorage } = fixture.device;
-  return fileStorage.listFilePaths(fileStorage.getCacheUri(''));
-}
-
 test('the result names the file and gives its size and page count', async () => {
   const file = (await generateReport(fixture.services, fixture.selection))._unsafeUnwrap();
   expect(file).toMatchObject({
@@ -65,7 +61,9 @@ test('the result names the file and gives its size and page count', async () => 
 test('only the report remains after several batches', async () => {
   addPhotos(100);
   await startReport();
-  expect(listCacheFiles()).toEqual([expect.stringMatching(/^exports\/.+\/Photo log_Test Flat/)]);
+  expect(listCacheFiles(fixture.device)).toEqual([
+    expect.stringMatching(/^exports\/.+\/Photo log_Test Flat/),
+  ]);
 });
 
 test('progress rises from 0 to 1 with each batch', async () => {
@@ -115,7 +113,7 @@ describe('cancellation', () => {
   test('leaves no file once the print call ends', async () => {
     await cancelDuringSlowPrint();
     await jest.advanceTimersByTimeAsync(SLOW_PRINT_MS);
-    expect(listCacheFiles()).toEqual([]);
+    expect(listCacheFiles(fixture.device)).toEqual([]);
   });
 
   test('makes the next report wait for the print call', async () => {
@@ -161,7 +159,7 @@ describe('a failure', () => {
     addPhotos(100);
     printHtml.mockImplementationOnce(printEmptyPages).mockRejectedValueOnce(new Error('Renderer error'));
     expect(await startReport()).toBe('printFailed');
-    expect(listCacheFiles()).toEqual([]);
+    expect(listCacheFiles(fixture.device)).toEqual([]);
   });
 
   test('does not block the next report', async () => {

@@ -98,7 +98,3 @@ export function readPhotoHashes({ fileStorage }: FakeDevice): Record<string, str
 export function readStoredState({ device, services }: TestServices): DataSet & { photoHashes: object } {
   return { ...readDataSet(services.database), photoHashes: readPhotoHashes(device) };
 }
-
-export function listCacheFiles({ fileStorage }: FakeDevice): string[] {
-  return fileStorage.listFilePaths(fileStorage.getCacheUri(''));
-}

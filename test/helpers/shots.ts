@@ -33,8 +33,3 @@ export async function importShot(context: TestServices, destination: CaptureDest
   await processPendingCaptures(context.services);
   return photoId;
 }
-
-/** Returns the names of the files in one subdirectory of the document directory. */
-export function listDocumentFiles({ device }: Pick<TestServices, 'device'>, directoryName: string): string[] {
-  return device.fileStorage.listFilePaths(device.fileStorage.getDocumentUri(directoryName));
-}

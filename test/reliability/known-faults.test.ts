@@ -11,11 +11,11 @@ import {
   createBackupFile,
   createBackupOptions,
   createTaskOptions,
-  listCacheFiles,
   restoreBackupFile,
 } from '../helpers/backup';
 import { addRecord } from '../helpers/builders';
 import { calculateSha256 } from '../helpers/fake-device';
+import { listCacheFiles } from '../helpers/files';
 import { createJpeg } from '../helpers/jpeg';
 import { createReportFixture, printReport, type ReportFixture } from '../helpers/report';
 import { createTestServices } from '../helpers/test-services';

@@ -5,10 +5,11 @@ import { parseManifest } from '@/backup/manifest';
 import { getBillDraftKey } from '@/domain/draft-key';
 import { storeDraft } from '@/features/drafts/draft-storage';
 
-import { createBackupFile, listCacheFiles, readEntryText } from '../../../test/helpers/backup';
+import { createBackupFile, readEntryText } from '../../../test/helpers/backup';
 import { addRecord, addResidence } from '../../../test/helpers/builders';
 import { pressButton } from '../../../test/helpers/controls';
 import { addDraftPhotos } from '../../../test/helpers/draft-photos';
+import { listCacheFiles } from '../../../test/helpers/files';
 import { advanceTime, renderApp, restartApp } from '../../../test/helpers/render-app';
 import { createTenancy, type Tenancy } from '../../../test/helpers/tenancy';
 

@@ -4,14 +4,9 @@ import { deleteRecords, updateRecord } from '@/database/records';
 import { getPhotoFileName } from '@/domain/photo-file';
 import { getPhotoFileStatus } from '@/photos/photo-files';
 
-import {
-  createBackupFile,
-  editEntries,
-  editManifest,
-  listCacheFiles,
-  readStoredState,
-} from '../../../test/helpers/backup';
+import { createBackupFile, editEntries, editManifest, readStoredState } from '../../../test/helpers/backup';
 import { pressButton } from '../../../test/helpers/controls';
+import { listCacheFiles } from '../../../test/helpers/files';
 import { advanceTime, renderApp } from '../../../test/helpers/render-app';
 import { createTenancy, type Tenancy } from '../../../test/helpers/tenancy';
 import { createTestServices, type TestServices } from '../../../test/helpers/test-services';

@@ -7,10 +7,11 @@ import type { PhotoMarker } from '@/domain/photo';
 import { createAddDraft } from '@/domain/record-draft';
 
 import { addRecord, type PhotoFields } from '../../../test/helpers/builders';
+import { pressButton } from '../../../test/helpers/controls';
 import { addDraftPhotos } from '../../../test/helpers/draft-photos';
 import { createJpeg } from '../../../test/helpers/jpeg';
 import { measurePhotoStage } from '../../../test/helpers/photo-stage';
-import { advanceTime, renderApp, waitForToast } from '../../../test/helpers/render-app';
+import { renderApp, waitForToast } from '../../../test/helpers/render-app';
 import { createResidenceFixture, type ResidenceFixture } from '../../../test/helpers/residence-fixture';
 
 const MARKER = { x: 0.25, y: 0.5, radius: 0.1 };
@@ -54,10 +55,7 @@ async function openDraftViewer(): Promise<ResidenceFixture> {
 }
 
 async function pressButtons(...names: string[]): Promise<void> {
-  for (const name of names) {
-    fireEvent.press(await screen.findByRole('button', { name }));
-    await advanceTime(0);
-  }
+  for (const name of names) await pressButton(name);
 }
 
 test('Next shows the capture time of the next photo', async () => {
