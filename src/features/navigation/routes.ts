@@ -17,9 +17,7 @@ export function parseRoomParameter(parameter: string): string | null {
 export const routes = {
   onboarding: (): Href => '/onboarding',
   board: (): Href => '/',
-  ledger: (): Href => '/ledger',
   export: (): Href => '/export',
-  settings: (): Href => '/settings',
   room: (roomId: string | null): Href => ({
     pathname: '/room/[roomId]',
     params: { roomId: toRoomParameter(roomId) },
