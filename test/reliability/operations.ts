@@ -1,16 +1,12 @@
 import { saveBackup } from '@/backup/export-backup';
 import type { RecordLocation } from '@/domain/condition-record';
 import { toLocalDateTime, type Timestamp } from '@/domain/date-time';
-import { getRecordDraftKey, type RecordEditorTarget } from '@/domain/draft-key';
+import { getImportDraftKey, getRecordDraftKey, type RecordEditorTarget } from '@/domain/draft-key';
 import { getPhotoFileUri } from '@/domain/photo-file';
 import type { RecordForm } from '@/domain/record-form';
 import { getRecord } from '@/database/records';
 import { discardDraft, storeDraft } from '@/features/drafts/draft-storage';
-import {
-  assignImportPhotos,
-  discardImportDraft,
-  pickImportPhotos,
-} from '@/features/photo-import/import-draft';
+import { assignImportPhotos, pickImportPhotos } from '@/features/photo-import/import-draft';
 import { openRecordDraft } from '@/features/record-editor/open-record-draft';
 import { saveRecordDraft } from '@/features/record-editor/save-record-draft';
 import { deleteConditionRecords } from '@/features/record-selection/delete-condition-records';
@@ -165,7 +161,7 @@ export function importPhotosOperation(time: Date, input: RecordInput): Operation
     async run(context) {
       const { services } = context;
       const location = resolveLocation(context, input.location);
-      if (discardImportDraft(services, location.residenceId).isErr()) return false;
+      if (discardDraft(services, getImportDraftKey(location.residenceId)).isErr()) return false;
       const photos = await pickPhotos(context, time, input.photoTexts, () =>
         pickImportPhotos(services, location.residenceId, {}),
       );
