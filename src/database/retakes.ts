@@ -1,4 +1,4 @@
-import { and, count, eq, exists, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, isNull, notExists, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import type { Reference, RetakeStatus } from '@/domain/capture-plan';
@@ -12,7 +12,6 @@ export type RetakeProgress = {
   remainingCount: number;
   /** Move-in photos that were skipped and not retaken since. */
   skippedCount: number;
-  totalCount: number;
   /** The first room with a remaining photo. Null when there is none, or when only Whole home has one. */
   nextRoomId: string | null;
 };
@@ -20,30 +19,27 @@ export type RetakeProgress = {
 const retakes = alias(photos, 'retakes');
 const linkedRecords = alias(records, 'linked_records');
 
-/** Counts the residence's move-in photos, in one statement. */
+/** Counts the residence's move-in photos that are not retaken, in one statement. */
 export function getRetakeProgress(database: Database, residenceId: string): RetakeProgress {
-  const status = getRetakeStatusSql(database);
   const roomCounts = database
     .select({
       roomId: records.roomId,
-      totalCount: count(),
-      remainingCount: sql<number>`count(*) filter (where ${status} = 'remaining')`,
-      skippedCount: sql<number>`count(*) filter (where ${status} = 'skipped')`,
+      remainingCount: sql<number>`count(*) filter (where not ${photos.isRetakeSkipped})`,
+      skippedCount: sql<number>`count(*) filter (where ${photos.isRetakeSkipped})`,
     })
     .from(records)
     .innerJoin(photos, eq(photos.recordId, records.id))
     .leftJoin(rooms, eq(rooms.id, records.roomId))
-    .where(matchRecordFilter({ residenceId, timePoint: 'moveIn' }))
+    .where(and(matchRecordFilter({ residenceId, timePoint: 'moveIn' }), matchNotRetaken(database)))
     .groupBy(records.roomId)
     .orderBy(isNull(records.roomId), rooms.sortOrder, rooms.id)
     .all();
 
-  const sumColumn = (column: 'totalCount' | 'remainingCount' | 'skippedCount'): number =>
+  const sumColumn = (column: 'remainingCount' | 'skippedCount'): number =>
     roomCounts.reduce((sum, row) => sum + row[column], 0);
   return {
     remainingCount: sumColumn('remainingCount'),
     skippedCount: sumColumn('skippedCount'),
-    totalCount: sumColumn('totalCount'),
     nextRoomId: roomCounts.find((row) => row.remainingCount > 0)?.roomId ?? null,
   };
 }
@@ -59,7 +55,10 @@ export function listReferences(
       recordId: records.id,
       roomId: records.roomId,
       roomPart: records.roomPart,
-      status: getRetakeStatusSql(database),
+      status: sql<RetakeStatus>`case
+        when not ${matchNotRetaken(database)} then 'retaken'
+        when ${photos.isRetakeSkipped} then 'skipped'
+        else 'remaining' end`,
     })
     .from(records)
     .innerJoin(photos, eq(photos.recordId, records.id))
@@ -68,9 +67,10 @@ export function listReferences(
     .all();
 }
 
-function getRetakeStatusSql(database: Database): SQL<RetakeStatus> {
+/** For a query that joins `records` and `photos`. */
+function matchNotRetaken(database: Database): SQL | undefined {
   const pairedPhotos = database
-    .select({ id: retakes.id })
+    .select({ isFound: sql`1` })
     .from(retakes)
     .where(eq(retakes.referencePhotoId, photos.id));
   // A link made in the editor pairs no photos, so that record stands for the whole move-in record.
@@ -82,8 +82,5 @@ function getRetakeStatusSql(database: Database): SQL<RetakeStatus> {
     .where(and(eq(recordLinks.earlierRecordId, photos.recordId), eq(linkedRecords.timePoint, 'preMoveOut')))
     .groupBy(recordLinks.recordId)
     .having(eq(count(retakes.referencePhotoId), 0));
-  return sql`case
-    when ${exists(pairedPhotos)} or ${exists(manuallyLinkedRecords)} then 'retaken'
-    when ${photos.isRetakeSkipped} then 'skipped'
-    else 'remaining' end`;
+  return and(notExists(pairedPhotos), notExists(manuallyLinkedRecords));
 }

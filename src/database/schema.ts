@@ -107,7 +107,8 @@ export const photos = sqliteTable(
     isRetakeSkipped: integer('is_retake_skipped', { mode: 'boolean' }).notNull(),
   },
   (table) => [
-    index('photos_by_record').on(table.recordId, table.sortOrder),
+    // Also covers the Board's count of photos left to retake.
+    index('photos_by_record').on(table.recordId, table.sortOrder, table.id, table.isRetakeSkipped),
     index('photos_by_file').on(table.fileUri),
     index('photos_by_reference').on(table.referencePhotoId),
   ],

@@ -67,7 +67,7 @@ CREATE TABLE `photos` (
 	FOREIGN KEY (`reference_photo_id`) REFERENCES `photos`(`id`) ON UPDATE no action ON DELETE set null
 );
 --> statement-breakpoint
-CREATE INDEX `photos_by_record` ON `photos` (`record_id`,`sort_order`);--> statement-breakpoint
+CREATE INDEX `photos_by_record` ON `photos` (`record_id`,`sort_order`,`id`,`is_retake_skipped`);--> statement-breakpoint
 CREATE INDEX `photos_by_file` ON `photos` (`file_uri`);--> statement-breakpoint
 CREATE INDEX `photos_by_reference` ON `photos` (`reference_photo_id`);--> statement-breakpoint
 CREATE TABLE `record_links` (
