@@ -8,7 +8,7 @@ import { runInWorkDirectory } from './work-directory';
 
 // Batches bound the temporary space. Each one rereads the archive's index, so their count is bounded too.
 const MIN_ENTRIES_PER_BATCH = 50;
-export const MAX_BATCH_COUNT = 20;
+export const MAX_BATCH_COUNT = 10;
 
 type ExtractOptions<Entry> = {
   signal: AbortSignal;

@@ -1,15 +1,12 @@
 import { eq, getTableColumns, sql, type Column, type SQL } from 'drizzle-orm';
 import type { SQLiteInsertValue, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
-import { chunkItems } from '@/domain/chunk-items';
 import type { DataSet } from '@/domain/data-set';
 import type { Database } from '@/services/database-driver';
 
+import { splitIntoInsertBatches } from './insert-batches';
 import { recordColumns, toRecordRow } from './records';
 import { photos, recordLinks, records, residences, rooms } from './schema';
-
-/** Keeps a statement far below SQLite's limit of 32,766 parameters. */
-const ROWS_PER_INSERT = 200;
 
 /** Reads one residence, or all of them when `residenceId` is null. The order of the rows is deterministic. */
 export function readDataSet(database: Database, residenceId: string | null = null): DataSet {
@@ -67,5 +64,5 @@ function insertRows<Table extends SQLiteTable>(
   table: Table,
   rows: SQLiteInsertValue<Table>[],
 ): void {
-  for (const batch of chunkItems(rows, ROWS_PER_INSERT)) transaction.insert(table).values(batch).run();
+  for (const batch of splitIntoInsertBatches(rows)) transaction.insert(table).values(batch).run();
 }

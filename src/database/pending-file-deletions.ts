@@ -1,19 +1,18 @@
-import { count, eq, gt, sql } from 'drizzle-orm';
+import { count, eq, exists, gt, or, sql } from 'drizzle-orm';
 
 import type { Database } from '@/services/database-driver';
 
+import { splitIntoInsertBatches } from './insert-batches';
 import { draftPhotos, pendingFileDeletions, photos } from './schema';
 
 export type PendingFileDeletion = typeof pendingFileDeletions.$inferSelect;
 
 /** Queuing a file that is still referenced is safe: every attempt checks the references first. */
 export function queueFileDeletions(transaction: Database, files: readonly { fileUri: string }[]): void {
-  for (const { fileUri } of files) {
-    transaction
-      .insert(pendingFileDeletions)
-      .values({ id: sql`lower(hex(randomblob(16)))`, fileUri, attempts: 0, lastError: null })
-      .onConflictDoNothing()
-      .run();
+  const id = sql`lower(hex(randomblob(16)))`;
+  const rows = files.map(({ fileUri }) => ({ id, fileUri, attempts: 0, lastError: null }));
+  for (const batch of splitIntoInsertBatches(rows)) {
+    transaction.insert(pendingFileDeletions).values(batch).onConflictDoNothing().run();
   }
 }
 
@@ -44,10 +43,15 @@ export function recordFailedDeletion(database: Database, fileUri: string, lastEr
     .run();
 }
 
-export function isFileReferenced(database: Database, fileUri: string): boolean {
-  return [photos, draftPhotos].some(
-    (table) =>
-      database.select({ id: table.id }).from(table).where(eq(table.fileUri, fileUri)).limit(1).get() !==
-      undefined,
+/** Takes the files that a photo or a draft references off the queue. */
+export function unqueueReferencedFiles(database: Database): void {
+  const references = [photos, draftPhotos].map((table) =>
+    exists(
+      database.select({ id: table.id }).from(table).where(eq(table.fileUri, pendingFileDeletions.fileUri)),
+    ),
   );
+  database
+    .delete(pendingFileDeletions)
+    .where(or(...references))
+    .run();
 }

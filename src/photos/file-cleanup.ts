@@ -2,10 +2,10 @@ import type { Result } from 'neverthrow';
 
 import {
   countFailedFileDeletions,
-  isFileReferenced,
   listPendingFileDeletions,
   recordFailedDeletion,
   removePendingFileDeletion,
+  unqueueReferencedFiles,
 } from '@/database/pending-file-deletions';
 import { runInTransaction, type DatabaseError } from '@/database/transaction';
 import type { Database } from '@/services/database-driver';
@@ -19,6 +19,7 @@ export function processPendingFileDeletions(services: PhotoServices): Promise<Re
   // One transaction serves all rows. If it rolls back, the next run finds the files missing and removes the rows.
   return services.photoFileMutex.runExclusive(() =>
     runInTransaction(services, (transaction) => {
+      unqueueReferencedFiles(transaction);
       for (const { fileUri } of listPendingFileDeletions(transaction)) {
         attemptDeletion(transaction, services.fileStorage, fileUri);
       }
@@ -39,14 +40,12 @@ export function commitPhotoRemoval(
 }
 
 function attemptDeletion(transaction: Database, fileStorage: FileStorage, fileUri: string): void {
-  if (!isFileReferenced(transaction, fileUri)) {
-    try {
-      fileStorage.deleteFile(getPreviewUri(fileStorage, fileUri));
-      fileStorage.deleteFile(fileStorage.getDocumentUri(fileUri));
-    } catch (error) {
-      recordFailedDeletion(transaction, fileUri, String(error));
-      return;
-    }
+  try {
+    fileStorage.deleteFile(getPreviewUri(fileStorage, fileUri));
+    fileStorage.deleteFile(fileStorage.getDocumentUri(fileUri));
+  } catch (error) {
+    recordFailedDeletion(transaction, fileUri, String(error));
+    return;
   }
   removePendingFileDeletion(transaction, fileUri);
 }
