@@ -28,7 +28,7 @@ export function BackupReminderCard(): ReactElement | null {
           : t('backup.reminder.manyNewRecords', { count: reminder.newRecordCount })
       }
       message={t('backup.reminder.message')}
-      actions={[{ label: t('backup.save.title'), onPress: () => router.push(routes.backup()) }]}
+      actions={[{ label: t('backup.save.title'), onPress: () => router.navigate(routes.backup()) }]}
       onDismiss={() => dismissBackupReminder(services, reminder.residenceId).orTee(showSaveError)}
     />
   );

@@ -30,12 +30,12 @@ export function BackupRows(): ReactElement {
         value={
           changedRecordCount === 0 ? undefined : t('backup.row.newRecordCount', { count: changedRecordCount })
         }
-        onPress={() => router.push(routes.backup())}
+        onPress={() => router.navigate(routes.backup())}
       />
       <ListRow
         icon={ArchiveRestore}
         label={t('backup.restore.title')}
-        onPress={() => router.push(routes.restore())}
+        onPress={() => router.navigate(routes.restore())}
       />
     </>
   );

@@ -35,7 +35,7 @@ export function LastShotSheet({ shot, onUndo, onClose }: LastShotSheetProps): Re
 
   function editRecord(): void {
     onClose();
-    if (recordId !== null) router.push(routes.editRecord(recordId));
+    if (recordId !== null) router.navigate(routes.editRecord(recordId));
   }
 
   return (
