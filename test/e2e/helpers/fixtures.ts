@@ -25,5 +25,6 @@ export const test = baseTest.extend<{ taps: TapCounter }>({
       },
     };
     await runTest(taps);
+    console.log(`Tap count: ${taps.count}`);
   },
 });
