@@ -211,7 +211,7 @@ export const backupStrings = defineStrings({
       size: 'ZIPファイル1つ・約{{size}}',
       toDirectory: '保存先を選ぶ',
       share: 'ほかのアプリで送る',
-      another: '続けてバックアップする',
+      another: '続けてバックアップ',
       overLimit: {
         title: '住まいごとに保存してください',
         chooseResidence: '1つのファイルには収まりません。分けて保存したファイルは、順に復元できます。',
@@ -250,7 +250,7 @@ export const backupStrings = defineStrings({
     restore: {
       title: 'バックアップから復元',
       heading: '記録をこの端末に戻す',
-      message: '保存したZIPファイルを選んでください。\n別の端末で作ったものも使えます。',
+      message: '保存したZIPファイルを選びます。\n別の端末で作ったものも使えます。',
       chooseFile: 'ファイルを選ぶ',
       chooseAnotherFile: '別のファイルを選ぶ',
       confirm: '復元する',
