@@ -72,6 +72,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, marginVertical: spacing.xs },
   date: { alignSelf: 'flex-start' },
 });

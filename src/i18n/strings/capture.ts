@@ -133,7 +133,7 @@ export const captureStrings = defineStrings({
       newDamage: '箇所と種類を選んで撮影します',
       noReference: '入居時の写真がない部屋です。まず全体を1枚',
       align: '入居時の写真に重ねて撮影します',
-      landscape: '端末を左に倒し、写真に重ねて撮影します',
+      landscape: '端末を左に倒し、重ねて撮影します',
       newRoom: '次は「{{room}}」です',
     },
     lastShot: {
