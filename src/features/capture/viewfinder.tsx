@@ -73,7 +73,9 @@ export function Viewfinder({
           )}
           {status === 'ready' && children}
           {status === 'starting' && (
-            <ActivityIndicator aria-label={t('capture.starting')} color={colors.text} />
+            <View style={[styles.startingCover, { backgroundColor: colors.scrim }]}>
+              <ActivityIndicator aria-label={t('capture.starting')} color={colors.text} />
+            </View>
           )}
           {status === 'paused' && (
             <EmptyState
@@ -112,6 +114,7 @@ export function Viewfinder({
 const styles = StyleSheet.create({
   container: { alignSelf: 'center' },
   frame: { flex: 1, justifyContent: 'center', overflow: 'hidden' },
+  startingCover: { flex: 1, justifyContent: 'center' },
   top: { position: 'absolute', top: spacing.sm, left: 0, right: 0, pointerEvents: 'box-none' },
   zoomButtons: {
     position: 'absolute',
