@@ -69,6 +69,8 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactEl
             style={[
               styles.panel,
               { backgroundColor: colors.background, paddingBottom: insets.bottom },
+              // In the dark theme the scrim equals the background, so only this line shows the top edge.
+              { boxShadow: `0 -1px 0 ${colors.border}` },
               panelStyle,
             ]}
           >
