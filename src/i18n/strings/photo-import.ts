@@ -57,7 +57,7 @@ export const photoImportStrings = defineStrings({
     },
   },
   ja: {
-    title: '写真をまとめて取り込む',
+    title: '写真の取り込み',
     intro: {
       title: '撮ってある写真を使えます',
       message: '端末の写真を{{maxCount}}枚まで選び、部屋ごとに振り分けます。撮影日時はそのまま残ります。',
