@@ -73,8 +73,17 @@ async function applyVariant(page: Page, session: CDPSession, { phone, colorSchem
 }
 
 async function waitForRendering(page: Page): Promise<void> {
+  // On a busy machine the frame that starts an animation, or applies new insets, can come late.
+  await waitForFrames(page);
   await page.waitForTimeout(ANIMATION_WAIT_MS);
+  await waitForFrames(page);
   await page.waitForFunction(() =>
     [...document.images].every((image) => image.complete || image.loading === 'lazy'),
+  );
+}
+
+function waitForFrames(page: Page): Promise<unknown> {
+  return page.evaluate(
+    () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
   );
 }
